@@ -1,0 +1,31 @@
+import { defineConfig } from 'vitest/config';
+
+const onEngine = (engine: 'embedded' | 'postgres') => ({
+  test: {
+    name: engine,
+    include: ['server/{src/features,src/backoffice,test}/**/*.test.ts'],
+    globalSetup: 'server/test/global-setup.ts',
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: [
+            '{core,audit,standins,wordpress-plugin}/**/*.test.ts',
+            'server/src/{cli,platform,providers}/**/*.test.ts',
+          ],
+          testTimeout: 30_000,
+          hookTimeout: 120_000,
+        },
+      },
+      onEngine('embedded'),
+      onEngine('postgres'),
+    ],
+  },
+});
