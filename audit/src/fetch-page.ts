@@ -1,0 +1,15 @@
+import { extractFacts } from './facts/extract-facts';
+import type { PageFacts } from './facts/page-facts';
+import { boundedFetch, type Fetched, type FetchOptions, textOf } from './http/bounded-fetch';
+
+export const acceptHtml = 'text/html,application/xhtml+xml,*/*;q=0.8';
+
+/** Fetches and reads one page, whatever its status. Throws as `boundedFetch` does. */
+export async function fetchPage(
+  url: string,
+  options: FetchOptions,
+): Promise<Fetched & { facts: PageFacts }> {
+  const headers = { accept: acceptHtml, ...options.headers };
+  const fetched = await boundedFetch(url, { ...options, headers });
+  return { ...fetched, facts: extractFacts(textOf(fetched), fetched.url, fetched.headers) };
+}
