@@ -40,21 +40,35 @@ function dateParameter(c: Context, name: string, hasDay: boolean) {
   return date.getTime();
 }
 
+// Imports ask for the same days again and again, and formatting dates is most of the work.
+const calendar = new Map<number, ReturnType<typeof describeDay>>();
+
+function describeDay(time: number) {
+  const text = new Date(time).toISOString().slice(0, 10);
+  const [year, month, day] = text.split('-').map(Number);
+  return { time, text, json: JSON.stringify({ year, month, day }) };
+}
+
 function daysAsked(c: Context, start: string, end: string, hasDay: boolean) {
   const first = dateParameter(c, start, hasDay);
   const length = (dateParameter(c, end, hasDay) - first) / DAY_MS + 1;
   if (length < 1 || length > LONGEST_RANGE_DAYS) {
     throw invalidArgument(snakeCase(start), 'Invalid range');
   }
-  return Array.from({ length }, (_, index) => new Date(first + index * DAY_MS));
+  return Array.from({ length }, (_, index) => {
+    const time = first + index * DAY_MS;
+    const day = calendar.get(time) ?? describeDay(time);
+    calendar.set(time, day);
+    return day;
+  });
 }
 
 /** Days that are too old, too new or before the location existed all look like zeros. */
-function metricsOn(date: Date, location: Location, now: Date): DayMetrics {
-  const age = Math.floor((now.getTime() - date.getTime()) / DAY_MS);
-  if (age < location.lagDays || age > HISTORY_DAYS) return {};
-  const day = date.toISOString().slice(0, 10);
-  return day < (location.historyStart ?? '') ? {} : location.metrics(day);
+function metricsOn(day: { time: number; text: string }, location: Location, now: Date): DayMetrics {
+  const age = Math.floor((now.getTime() - day.time) / DAY_MS);
+  const reported =
+    age >= location.lagDays && age <= HISTORY_DAYS && day.text >= (location.historyStart ?? '');
+  return reported ? location.metrics(day.text) : {};
 }
 
 function keywordCounts({ keywords }: Location, months: string[]) {
@@ -90,33 +104,27 @@ export function performanceRoutes(directory: Directory, now: () => Date) {
         throw invalidArgument('daily_metrics', 'At least one known metric is required');
       }
       const at = now();
-      const days = daysAsked(c, 'dailyRange.startDate', 'dailyRange.endDate', true).map((date) => ({
-        date: {
-          year: date.getUTCFullYear(),
-          month: date.getUTCMonth() + 1,
-          day: date.getUTCDate(),
-        },
-        counts: metricsOn(date, location, at),
-      }));
-      const dailyMetricTimeSeries = metrics.map((dailyMetric) => {
-        const field = metricFields[dailyMetric];
-        const datedValues = days.map(({ date, counts }) => {
-          const count = field && counts[field];
-          return count ? { date, value: String(count) } : { date };
+      const days = daysAsked(c, 'dailyRange.startDate', 'dailyRange.endDate', true);
+      const counts = days.map((day) => metricsOn(day, location, at));
+      const series = metrics.map((metric) => {
+        const field = metricFields[metric];
+        const values = days.map(({ json }, index) => {
+          const count = field && counts[index]?.[field];
+          return count ? `{"date":${json},"value":"${count}"}` : `{"date":${json}}`;
         });
-        return { dailyMetric, timeSeries: { datedValues } };
+        return `{"dailyMetric":"${metric}","timeSeries":{"datedValues":[${values.join()}]}}`;
       });
-      return c.json({ multiDailyMetricTimeSeries: [{ dailyMetricTimeSeries }] });
+      const body = `{"multiDailyMetricTimeSeries":[{"dailyMetricTimeSeries":[${series.join()}]}]}`;
+      return c.body(body, 200, { 'content-type': 'application/json' });
     })
     .get('/v1/locations/:id/searchkeywords/impressions/monthly', (c) => {
       const location = reporting(c, c.req.param('id'));
-      const monthOf = (date: Date) => date.toISOString().slice(0, 7);
       const firstMonth = location.historyStart?.slice(0, 7) ?? '';
       // A month is reported once it is over.
       const months = daysAsked(c, 'monthlyRange.startMonth', 'monthlyRange.endMonth', false)
-        .filter((date) => date.getUTCDate() === 1)
-        .map(monthOf)
-        .filter((month) => month >= firstMonth && month < monthOf(now()));
+        .filter(({ text }) => text.endsWith('-01'))
+        .map(({ text }) => text.slice(0, 7))
+        .filter((month) => month >= firstMonth && month < now().toISOString().slice(0, 7));
       const { items, nextPageToken } = pageOf(keywordCounts(location, months), c.req.query(), {
         usual: 100,
         most: 100,
