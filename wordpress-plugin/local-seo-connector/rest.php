@@ -17,6 +17,15 @@ function register_routes(): void {
 		'pattern'   => '^https?://',
 		'maxLength' => 4096,
 	);
+	$target           = array(
+		'pageUrl'  => $url + array( 'required' => true ),
+		'imageUrl' => array( 'type' => array( 'string', 'null' ) ) + $url,
+		'kind'     => array(
+			'type'     => 'string',
+			'enum'     => array( 'metaTitle', 'metaDescription', 'canonical', 'altText' ),
+			'required' => true,
+		),
+	);
 
 	register_rest_route(
 		'local-seo/v1',
@@ -28,30 +37,36 @@ function register_routes(): void {
 		)
 	);
 
-	// Undo is a POST with a null value, since some hosts refuse PUT and DELETE.
 	register_rest_route(
 		'local-seo/v1',
 		'/fixes',
 		array(
-			'methods'             => 'POST',
-			'permission_callback' => $is_administrator,
-			'callback'            => __NAMESPACE__ . '\set_fix',
-			'args'                => array(
-				'pageUrl'  => $url + array( 'required' => true ),
-				'kind'     => array(
-					'type'     => 'string',
-					'enum'     => array( 'metaTitle', 'metaDescription', 'canonical', 'altText' ),
-					'required' => true,
-				),
-				'imageUrl' => array( 'type' => array( 'string', 'null' ) ) + $url,
-				'value'    => array(
-					'type'      => array( 'string', 'null' ),
-					'minLength' => 1,
-					'maxLength' => 2048,
+			array(
+				'methods'             => 'GET',
+				'permission_callback' => $is_administrator,
+				'callback'            => __NAMESPACE__ . '\get_fix',
+				'args'                => $target,
+			),
+			// Undo is a POST with a null value, since some hosts refuse PUT and DELETE.
+			array(
+				'methods'             => 'POST',
+				'permission_callback' => $is_administrator,
+				'callback'            => __NAMESPACE__ . '\set_fix',
+				'args'                => $target + array(
+					'value' => array(
+						'type'      => array( 'string', 'null' ),
+						'minLength' => 1,
+						'maxLength' => 2048,
+					),
 				),
 			),
 		)
 	);
+}
+
+function get_fix( WP_REST_Request $request ): array {
+	$fix = read_fixes( $request['pageUrl'] )[ slot( $request['kind'], (string) $request['imageUrl'] ) ] ?? null;
+	return array( 'value' => $fix['value'] ?? null );
 }
 
 function bare_host( string $url ): string {
