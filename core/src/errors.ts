@@ -5,6 +5,7 @@ const errors = {
   unauthenticated: [401, 'Please sign in.'],
   payment_required: [402, 'This needs a paid order.'],
   forbidden: [403, 'Your role does not allow this.'],
+  not_a_member: [403, 'You are no longer a member of this workspace.'],
   reply_consent_required: [403, 'Allow replies before sending one.'],
   not_found: [404, 'That no longer exists, or you do not have access to it.'],
   conflict: [409, 'That has changed in the meantime. Reload and try again.'],

@@ -16,6 +16,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** Raises the usual limit on the size of the body. */
   maxBodyBytes?: number;
+  /** Lowers the usual limit on calls a minute, for work that is costly or reaches other servers. */
+  perMinute?: number;
   /** The JSON reply. With neither this nor `file`, the reply is 204. */
   response?: z.ZodType;
   /** The media type of a download. */

@@ -56,7 +56,11 @@ export const locationsApi = defineApi({
     ...manage,
     response: profileListingSchema,
   },
-  'POST /profiles/refresh': { summary: 'Ask Google for the list of profiles again', ...manage },
+  'POST /profiles/refresh': {
+    summary: 'Ask Google for the list of profiles again',
+    ...manage,
+    perMinute: 6,
+  },
   'POST /locations/import': {
     summary: 'Import profiles as locations and start fetching their history',
     ...manage,

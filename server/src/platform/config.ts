@@ -1,0 +1,33 @@
+import { resolve } from 'node:path';
+
+import { z } from 'zod';
+
+import { integerSetting, listSetting, originSetting, readSettings, type Env } from './settings';
+
+const secretSetting = z.string().min(32, 'must be at least 32 characters: openssl rand -hex 32');
+
+const shape = {
+  PORT: integerSetting(0, 65_535).default(4600),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: originSetting.optional(),
+  DATA_DIR: z
+    .string()
+    .default('data')
+    .transform((path) => resolve(path)),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  DATABASE_POOL_SIZE: integerSetting(2, 200).default(10),
+  SECRET_KEY: secretSetting.optional(),
+  PREVIOUS_SECRET_KEYS: listSetting(secretSetting),
+  ALLOWED_PRIVATE_ORIGINS: listSetting(originSetting),
+  STAFF_EMAILS: listSetting(z.email('must be email addresses').toLowerCase()),
+  TRUSTED_PROXIES: integerSetting(0, 10).optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+};
+
+/** The server's own settings. Each provider reads its own. */
+export const readConfig = (env: Env) => readSettings(shape, env);
+
+export type Config = ReturnType<typeof readConfig>;

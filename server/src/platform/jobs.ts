@@ -1,0 +1,33 @@
+export interface JobOptions<Data> {
+  /** How many run at once in each process. Default 1. */
+  concurrency?: number;
+  /** Jobs with the same key run one after another, and at most one of them waits. */
+  key?(data: Data): string;
+  /** Further attempts after a throw or a crash, with growing delays. Default 8. */
+  retries?: number;
+  /** Default 15 minutes. */
+  timeoutSeconds?: number;
+}
+
+export interface Job<Data extends object = object> extends JobOptions<Data> {
+  name: string;
+}
+
+/** Something that happened, which any number of other features may follow up. */
+export interface Event<Data extends object = object> {
+  event: string;
+  /** Only carries the type. */
+  data?: Data;
+}
+
+export interface JobRun {
+  signal: AbortSignal;
+  isLastAttempt: boolean;
+}
+
+export const defineJob = <Data extends object>(
+  name: string,
+  options: JobOptions<Data> = {},
+): Job<Data> => ({ name, ...options });
+
+export const defineEvent = <Data extends object>(event: string): Event<Data> => ({ event });

@@ -1,0 +1,39 @@
+import { createApp } from './app';
+import { openDeps, type DepsOptions } from './deps';
+import { features } from './features/all';
+import type { Listener } from './platform/http/listener';
+
+export const serverRoles = ['api', 'worker', 'all'] as const;
+export type ServerRole = (typeof serverRoles)[number];
+
+interface ServerOptions extends Omit<DepsOptions, 'localUrl'> {
+  role: ServerRole;
+  /** Off where the caller starts the sweeps itself. */
+  schedule?: boolean;
+}
+
+export const jobHandlers = features.flatMap((feature) => feature.jobs ?? []);
+
+export async function startServer(listener: Listener, options: ServerOptions) {
+  const { role, schedule = true } = options;
+  const deps = await openDeps({ ...options, localUrl: listener.url }, jobHandlers);
+  const { queue, db } = deps;
+
+  if (role !== 'api') {
+    await queue.reclaimAbandoned();
+    for (const { job, run } of jobHandlers) {
+      await queue.work(job, (data, attempt) => run(deps, data, attempt));
+    }
+    if (schedule) await queue.schedule();
+  }
+  listener.serve(createApp(deps));
+
+  return {
+    deps,
+    async close() {
+      await listener.close();
+      await queue.close();
+      await db.close();
+    },
+  };
+}
