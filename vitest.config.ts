@@ -1,5 +1,8 @@
 import { defineConfig } from 'vitest/config';
 
+import { hasPostgres } from './server/test/postgres';
+import { canRun } from './server/test/programs';
+
 const onEngine = (engine: 'embedded' | 'postgres') => ({
   test: {
     name: engine,
@@ -25,7 +28,9 @@ export default defineConfig({
         },
       },
       onEngine('embedded'),
-      onEngine('postgres'),
+      ...(canRun('The PostgreSQL suite', hasPostgres, 'apt-get install postgresql')
+        ? [onEngine('postgres')]
+        : []),
     ],
   },
 });

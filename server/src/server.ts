@@ -3,8 +3,7 @@ import { openDeps, type DepsOptions } from './deps';
 import { features } from './features/all';
 import type { Listener } from './platform/http/listener';
 
-export const serverRoles = ['api', 'worker', 'all'] as const;
-export type ServerRole = (typeof serverRoles)[number];
+export type ServerRole = 'api' | 'worker' | 'all';
 
 interface ServerOptions extends Omit<DepsOptions, 'localUrl'> {
   role: ServerRole;

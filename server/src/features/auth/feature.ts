@@ -1,4 +1,4 @@
-import { authApi } from '@local-seo/core/api/auth';
+import { authApi, authProviders } from '@local-seo/core/api/auth';
 import { bodyLimit } from 'hono/body-limit';
 
 import { implement, onSchedule, type Feature } from '../../platform/feature';
@@ -10,7 +10,7 @@ export const authFeature: Feature = {
   routes: implement(authApi, {
     'GET /server': ({ deps }) => ({
       notice: deps.notice,
-      providers: deps.apple ? ['google', 'apple'] : ['google'],
+      providers: authProviders.filter((provider) => deps[provider]),
     }),
     'POST /auth/start': async ({ deps, actor, body }) => ({
       url: (await startAuth(deps, actor, body)).url,

@@ -1,0 +1,22 @@
+import { existsSync } from 'node:fs';
+
+import { Command } from 'commander';
+
+import { SetupError } from '../platform/settings';
+import { demoCommand } from './demo';
+import { serveCommand } from './serve';
+
+if (existsSync('.env')) process.loadEnvFile();
+
+// Each command imports what it needs when it runs, so that none pays for the others.
+const program = new Command('local-seo')
+  .description('Local SEO Dashboard')
+  .addCommand(serveCommand)
+  .addCommand(demoCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exit(1);
+}
