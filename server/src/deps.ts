@@ -1,3 +1,5 @@
+import { guardedDispatcher } from '@local-seo/audit/http/guard';
+
 import type { Clock } from './platform/clock';
 import { readConfig } from './platform/config';
 import { openDatabase } from './platform/database/database';
@@ -46,6 +48,8 @@ export async function openDeps({ env, clock, localUrl, notice }: DepsOptions, jo
     log,
     db,
     pacer,
+    /** For every address that a user supplies: pass it to `boundedFetch`. */
+    dispatcher: guardedDispatcher({ allowedOrigins: config.ALLOWED_PRIVATE_ORIGINS }),
     secrets: createSecrets(config),
     queue: await openQueue(config, db, log, jobs),
     google: createGoogle(googleSettings, pacer),
