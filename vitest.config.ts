@@ -6,7 +6,8 @@ import { canRun } from './server/test/programs';
 const onEngine = (engine: 'embedded' | 'postgres') => ({
   test: {
     name: engine,
-    include: ['server/{src/features,src/backoffice,test}/**/*.test.ts'],
+    include: ['server/src/{features,backoffice}/**/*.test.ts', 'server/test/*.test.ts'],
+    env: {},
     globalSetup: 'server/test/global-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -1,5 +1,8 @@
 import { buildIfNeeded, installIfNeeded, npm } from './prepare.js';
 
+// The configuration imports TypeScript without extensions, like the rest of the source.
+process.env.VITE_CONFIG_NATIVE_IGNORE_WARNING = 'true';
+
 installIfNeeded();
 npm('run', 'lint');
 npm('run', 'types');

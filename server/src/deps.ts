@@ -1,4 +1,4 @@
-import { guardedDispatcher } from '@local-seo/audit/http/guard';
+import { guardedDispatcher } from '@local-seo/audit/http/guarded-dispatcher';
 
 import type { Clock } from './platform/clock';
 import { readConfig } from './platform/config';

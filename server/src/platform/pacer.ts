@@ -26,7 +26,7 @@ export function createPacer(db: Tx) {
     /** Resolves when it is the caller's turn. Never call it inside a transaction. */
     take: async (key: string, milliseconds: number) => sleep(await reserve(key, milliseconds)),
     /** Leaves a gap, after the other side has asked us to slow down. */
-    pause: async (key: string, milliseconds: number) => void (await reserve(key, milliseconds)),
+    pause: reserve,
   };
 }
 
