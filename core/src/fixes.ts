@@ -27,6 +27,8 @@ export const fixStates = [
 
 export type FixState = (typeof fixStates)[number];
 
+export const MAX_FIXES_AT_ONCE = 1000;
+
 /** Shopify allows no longer alt text. The others are far beyond what Google shows. */
 const maxLengths: Record<FixKind, number> = {
   metaTitle: 200,

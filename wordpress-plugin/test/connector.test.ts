@@ -2,9 +2,9 @@ import { writeFile } from 'node:fs/promises';
 
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { skipWordPress, startWordPress, wordPressSuite } from './wordpress';
+import { canRunWordPress, startWordPress } from './wordpress';
 
-describe.skipIf(skipWordPress)(wordPressSuite('the connector plugin'), () => {
+describe.runIf(canRunWordPress('The connector plugin’s suite'))('the connector plugin', () => {
   let wp;
   beforeAll(async () => {
     wp = await startWordPress();

@@ -9,6 +9,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
+import { canRun } from '../../server/test/programs';
+
 const run = promisify(execFile);
 const SOURCE = '/usr/share/wordpress';
 const MARIADB = '/usr/sbin/mariadbd';
@@ -16,21 +18,17 @@ const PLUGIN = fileURLToPath(new URL('../local-seo-connector', import.meta.url))
 
 export const themes = { block: 'twentytwentythree', classic: 'twentytwentyone' };
 
-export const INSTALL_WORDPRESS =
+const INSTALL =
   'sudo apt-get install --no-install-recommends wordpress wordpress-theme-twentytwentythree ' +
   'wordpress-theme-twentytwentyone php-cli php-mysql php-xml php-mbstring php-curl mariadb-server';
 
-export const hasWordPress = [
+const needed = [
   MARIADB,
   '/usr/bin/php',
   ...Object.values(themes).map((theme) => `${SOURCE}/wp-content/themes/${theme}`),
-].every(existsSync);
+];
 
-/** Under CI the suites run regardless, so that a missing WordPress fails them. */
-export const skipWordPress = !hasWordPress && process.env.CI !== 'true';
-
-export const wordPressSuite = (name: string) =>
-  skipWordPress ? `${name} (skipped; install with: ${INSTALL_WORDPRESS})` : name;
+export const canRunWordPress = (suite: string) => canRun(suite, needed.every(existsSync), INSTALL);
 
 const config = (socket: string, url: string) => `<?php
 define('DB_NAME', 'wp'); define('DB_USER', 'root'); define('DB_PASSWORD', '');
@@ -68,7 +66,6 @@ async function untilListening(child: ChildProcess, address: NetConnectOpts) {
 
 /** A real WordPress from Debian's packages, on a database and a port of its own. */
 export async function startWordPress({ connector = true } = {}) {
-  if (!hasWordPress) throw new Error(`WordPress is missing. Install it: ${INSTALL_WORDPRESS}`);
   const dir = await mkdtemp(join(tmpdir(), 'wordpress-'));
   const [root, socket, port] = [join(dir, 'site'), join(dir, 'db.sock'), await freePort()];
   const url = `http://127.0.0.1:${port}`;
