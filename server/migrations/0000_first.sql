@@ -141,6 +141,100 @@ CREATE TABLE "metric_syncs" (
 );
 --> statement-breakpoint
 ALTER TABLE "metric_syncs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "crawls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"queued_at" timestamp (3) with time zone NOT NULL,
+	"started_at" timestamp (3) with time zone,
+	"heartbeat_at" timestamp (3) with time zone,
+	"storing_at" timestamp (3) with time zone,
+	"finished_at" timestamp (3) with time zone,
+	"pages_crawled" integer DEFAULT 0 NOT NULL,
+	"addresses_done" integer DEFAULT 0 NOT NULL,
+	"addresses_known" integer DEFAULT 0 NOT NULL,
+	"message" text,
+	"health_score" integer,
+	"new_issues" integer DEFAULT 0 NOT NULL,
+	"reopened_issues" integer DEFAULT 0 NOT NULL,
+	"fixed_issues" integer DEFAULT 0 NOT NULL,
+	"retired_issues" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "crawls" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "issues" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"page_id" uuid NOT NULL,
+	"page_url" text NOT NULL,
+	"type" text NOT NULL,
+	"rule" text NOT NULL,
+	"weight" integer NOT NULL,
+	"element" text,
+	"related_url" text,
+	"detail" text,
+	"current_value" text,
+	"proposed_value" text,
+	"edited" boolean DEFAULT false NOT NULL,
+	"state" text NOT NULL,
+	"state_set_at" timestamp (3) with time zone,
+	"found_at" timestamp (3) with time zone NOT NULL,
+	"fixed_at" timestamp (3) with time zone,
+	"ignored" boolean DEFAULT false NOT NULL,
+	"retired" boolean DEFAULT false NOT NULL,
+	"change" text NOT NULL,
+	"changed_in" uuid NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "issues" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "pages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"url" text NOT NULL,
+	"crawl_id" uuid NOT NULL,
+	"state" text,
+	"status" integer,
+	"title" text,
+	"description" text,
+	"problem" text,
+	"penalty" integer DEFAULT 0 NOT NULL,
+	"open_issues" integer DEFAULT 0 NOT NULL,
+	"fixed_issues" integer DEFAULT 0 NOT NULL,
+	"ignored_issues" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "pages" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "site_locations" (
+	"site_id" uuid NOT NULL,
+	"location_id" uuid NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	CONSTRAINT "site_locations_site_id_location_id_pk" PRIMARY KEY("site_id","location_id")
+);
+--> statement-breakpoint
+ALTER TABLE "site_locations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"url" text NOT NULL,
+	"label" text NOT NULL,
+	"cms_type" text,
+	"max_pages" integer NOT NULL,
+	"check_external" boolean NOT NULL,
+	"weekly" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_crawl_at" timestamp (3) with time zone,
+	"health_score" integer,
+	"pages_crawled" integer DEFAULT 0 NOT NULL,
+	"open_issues" integer DEFAULT 0 NOT NULL,
+	"fixed_issues" integer DEFAULT 0 NOT NULL,
+	"ignored_issues" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "sites_workspaceId_label_unique" UNIQUE("workspace_id","label")
+);
+--> statement-breakpoint
+ALTER TABLE "sites" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "activity" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -214,6 +308,15 @@ ALTER TABLE "metric_histories" ADD CONSTRAINT "metric_histories_location_id_loca
 ALTER TABLE "metric_histories" ADD CONSTRAINT "metric_histories_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "metric_syncs" ADD CONSTRAINT "metric_syncs_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "metric_syncs" ADD CONSTRAINT "metric_syncs_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crawls" ADD CONSTRAINT "crawls_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crawls" ADD CONSTRAINT "crawls_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issues" ADD CONSTRAINT "issues_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pages" ADD CONSTRAINT "pages_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pages" ADD CONSTRAINT "pages_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_locations" ADD CONSTRAINT "site_locations_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_locations" ADD CONSTRAINT "site_locations_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_locations" ADD CONSTRAINT "site_locations_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sites" ADD CONSTRAINT "sites_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -228,6 +331,12 @@ CREATE UNIQUE INDEX "groups_name" ON "groups" USING btree ("workspace_id",lower(
 CREATE INDEX "locations_connection_id_index" ON "locations" USING btree ("connection_id");--> statement-breakpoint
 CREATE INDEX "metric_histories_workspace_id_index" ON "metric_histories" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "metric_syncs_workspace_id_index" ON "metric_syncs" USING btree ("workspace_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "crawl_lock" ON "crawls" USING btree ("site_id") WHERE state in ('queued', 'crawling');--> statement-breakpoint
+CREATE INDEX "crawls_site_id_queued_at_index" ON "crawls" USING btree ("site_id","queued_at");--> statement-breakpoint
+CREATE INDEX "issues_page_id_index" ON "issues" USING btree ("page_id");--> statement-breakpoint
+CREATE INDEX "issues_site_id_rule_index" ON "issues" USING btree ("site_id","rule");--> statement-breakpoint
+CREATE INDEX "pages_site_id_crawl_id_index" ON "pages" USING btree ("site_id","crawl_id");--> statement-breakpoint
+CREATE INDEX "site_locations_location_id_index" ON "site_locations" USING btree ("location_id");--> statement-breakpoint
 CREATE INDEX "activity_workspace_id_at_id_index" ON "activity" USING btree ("workspace_id","at","id");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE POLICY "tenant" ON "connections" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
@@ -239,6 +348,11 @@ CREATE POLICY "tenant" ON "member_groups" AS PERMISSIVE FOR ALL TO "local_seo_te
 CREATE POLICY "tenant" ON "profile_listings" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and (select nullif(current_setting('app.locations', true), '') is null));--> statement-breakpoint
 CREATE POLICY "tenant" ON "metric_histories" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "metric_syncs" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "crawls" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
+CREATE POLICY "tenant" ON "issues" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
+CREATE POLICY "tenant" ON "pages" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
+CREATE POLICY "tenant" ON "site_locations" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "sites" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or id in (select site_id from site_locations)));--> statement-breakpoint
 CREATE POLICY "tenant" ON "activity" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "tenant" ON "members" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "tenant" ON "users" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (id in (select user_id from members));--> statement-breakpoint
