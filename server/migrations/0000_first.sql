@@ -119,6 +119,92 @@ CREATE TABLE "profile_listings" (
 );
 --> statement-breakpoint
 ALTER TABLE "profile_listings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "checkouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid,
+	"amount_cents" integer NOT NULL,
+	"currency" text NOT NULL,
+	"link_ref" text,
+	"order_ref" text,
+	"url" text,
+	"attempt" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"due_at" timestamp (3) with time zone,
+	CONSTRAINT "checkouts_orderRef_unique" UNIQUE("order_ref")
+);
+--> statement-breakpoint
+ALTER TABLE "checkouts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "order_history" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "order_history_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"note" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "order_history" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "orders_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"workspace_id" uuid NOT NULL,
+	"created_by" uuid,
+	"product" text NOT NULL,
+	"state" text NOT NULL,
+	"scope" text NOT NULL,
+	"site_id" uuid,
+	"location_ids" uuid[] NOT NULL,
+	"lines" jsonb NOT NULL,
+	"quantity" integer NOT NULL,
+	"delivered" integer DEFAULT 0 NOT NULL,
+	"unit_cents" integer NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"refunded_cents" integer DEFAULT 0 NOT NULL,
+	"refunding_cents" integer DEFAULT 0 NOT NULL,
+	"currency" text NOT NULL,
+	"payment_ref" text,
+	"receipt_url" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"covers_until" timestamp (3) with time zone,
+	CONSTRAINT "orders_balance" CHECK (refunded_cents + refunding_cents <= amount_cents),
+	CONSTRAINT "orders_payment" CHECK ((payment_ref is null) = (state in ('pending', 'failed')))
+);
+--> statement-breakpoint
+ALTER TABLE "orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "payments" (
+	"ref" text PRIMARY KEY NOT NULL,
+	"checkout_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"currency" text NOT NULL,
+	"paid_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "payments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "prices" (
+	"product" text PRIMARY KEY NOT NULL,
+	"unit_cents" integer,
+	"currency" text NOT NULL,
+	"platforms" text[] NOT NULL,
+	CONSTRAINT "prices_positive" CHECK (unit_cents > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "prices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"payment_ref" text NOT NULL,
+	"ref" text,
+	"amount_cents" integer NOT NULL,
+	"state" text NOT NULL,
+	"problem" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "refunds_ref_unique" UNIQUE("ref"),
+	CONSTRAINT "refunds_positive" CHECK (amount_cents > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "refunds" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "metric_histories" (
 	"location_id" uuid PRIMARY KEY NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -304,6 +390,12 @@ ALTER TABLE "member_groups" ADD CONSTRAINT "member_groups_group_id_groups_id_fk"
 ALTER TABLE "member_groups" ADD CONSTRAINT "member_groups_member" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."members"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_listings" ADD CONSTRAINT "profile_listings_connection_id_connections_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."connections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_listings" ADD CONSTRAINT "profile_listings_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_history" ADD CONSTRAINT "order_history_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_checkout_id_checkouts_id_fk" FOREIGN KEY ("checkout_id") REFERENCES "public"."checkouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_ref_payments_ref_fk" FOREIGN KEY ("payment_ref") REFERENCES "public"."payments"("ref") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "metric_histories" ADD CONSTRAINT "metric_histories_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "metric_histories" ADD CONSTRAINT "metric_histories_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "metric_syncs" ADD CONSTRAINT "metric_syncs_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -329,6 +421,14 @@ CREATE INDEX "google_profiles_workspace_id_google_name_index" ON "google_profile
 CREATE INDEX "group_locations_location_id_index" ON "group_locations" USING btree ("location_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "groups_name" ON "groups" USING btree ("workspace_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "locations_connection_id_index" ON "locations" USING btree ("connection_id");--> statement-breakpoint
+CREATE INDEX "checkouts_order_id_index" ON "checkouts" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "checkouts_due_at_index" ON "checkouts" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "order_history_order_id_index" ON "order_history" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "orders_workspace_id_number_index" ON "orders" USING btree ("workspace_id","number");--> statement-breakpoint
+CREATE INDEX "orders_site_id_index" ON "orders" USING btree ("site_id");--> statement-breakpoint
+CREATE INDEX "orders_state_index" ON "orders" USING btree ("state");--> statement-breakpoint
+CREATE INDEX "payments_checkout_id_index" ON "payments" USING btree ("checkout_id");--> statement-breakpoint
+CREATE INDEX "refunds_payment_ref_index" ON "refunds" USING btree ("payment_ref");--> statement-breakpoint
 CREATE INDEX "metric_histories_workspace_id_index" ON "metric_histories" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "metric_syncs_workspace_id_index" ON "metric_syncs" USING btree ("workspace_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "crawl_lock" ON "crawls" USING btree ("site_id") WHERE state in ('queued', 'crawling');--> statement-breakpoint
@@ -346,6 +446,14 @@ CREATE POLICY "tenant" ON "groups" AS PERMISSIVE FOR ALL TO "local_seo_tenant" U
 CREATE POLICY "tenant" ON "locations" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "member_groups" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and (select nullif(current_setting('app.locations', true), '') is null));--> statement-breakpoint
 CREATE POLICY "tenant" ON "profile_listings" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and (select nullif(current_setting('app.locations', true), '') is null));--> statement-breakpoint
+CREATE POLICY "tenant" ON "checkouts" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (order_id in (select id from orders));--> statement-breakpoint
+CREATE POLICY "tenant" ON "order_history" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (order_id in (select id from orders));--> statement-breakpoint
+CREATE POLICY "tenant" ON "orders" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or case
+  when site_id is null then cardinality(location_ids) > 0 and location_ids <@ array(select id from locations)
+  else ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)) end));--> statement-breakpoint
+CREATE POLICY "tenant" ON "payments" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (checkout_id in (select id from checkouts));--> statement-breakpoint
+CREATE POLICY "read" ON "prices" AS PERMISSIVE FOR SELECT TO "local_seo_tenant" USING (true);--> statement-breakpoint
+CREATE POLICY "tenant" ON "refunds" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (payment_ref in (select ref from payments));--> statement-breakpoint
 CREATE POLICY "tenant" ON "metric_histories" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "metric_syncs" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "crawls" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
