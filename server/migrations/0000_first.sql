@@ -227,6 +227,90 @@ CREATE TABLE "metric_syncs" (
 );
 --> statement-breakpoint
 ALTER TABLE "metric_syncs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reply_assignments" (
+	"review_id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"location_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "reply_assignments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reply_drafts" (
+	"review_id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"location_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"state" text NOT NULL,
+	"failure" text,
+	"replaces" text,
+	"written_by" uuid,
+	"sent_by" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "reply_drafts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reply_settings" (
+	"workspace_id" uuid PRIMARY KEY NOT NULL,
+	"tone" text NOT NULL,
+	"sign_off" text NOT NULL,
+	"require_approval" boolean NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "reply_settings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "review_syncs" (
+	"location_id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"polled_at" timestamp (3) with time zone,
+	"poll_due_at" timestamp (3) with time zone NOT NULL,
+	"list_due_at" timestamp (3) with time zone NOT NULL,
+	"complete_at" timestamp (3) with time zone,
+	"unlisted" integer DEFAULT 0 NOT NULL,
+	"tried_at" timestamp (3) with time zone NOT NULL,
+	"failures" smallint NOT NULL,
+	"problem" text
+);
+--> statement-breakpoint
+ALTER TABLE "review_syncs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "review_totals" (
+	"location_id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"count" integer NOT NULL,
+	"rated" integer NOT NULL,
+	"stars" integer NOT NULL,
+	"unanswered" integer NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "review_totals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"location_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	"answered_at" timestamp (3) with time zone,
+	"replied_at" timestamp (3) with time zone,
+	"removed_at" timestamp (3) with time zone,
+	"rating" smallint,
+	"google_id" text NOT NULL,
+	"author" text,
+	"text" text,
+	"translation" text,
+	"reply_text" text,
+	"reply_state" text,
+	"reply_violation" text,
+	"words" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "reviews" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "saved_replies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"text" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "saved_replies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "crawls" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -400,6 +484,21 @@ ALTER TABLE "metric_histories" ADD CONSTRAINT "metric_histories_location_id_loca
 ALTER TABLE "metric_histories" ADD CONSTRAINT "metric_histories_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "metric_syncs" ADD CONSTRAINT "metric_syncs_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "metric_syncs" ADD CONSTRAINT "metric_syncs_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_assignments" ADD CONSTRAINT "reply_assignments_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_assignments" ADD CONSTRAINT "reply_assignments_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_assignments" ADD CONSTRAINT "reply_assignments_member" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."members"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_drafts" ADD CONSTRAINT "reply_drafts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_drafts" ADD CONSTRAINT "reply_drafts_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_drafts" ADD CONSTRAINT "reply_drafts_written_by_users_id_fk" FOREIGN KEY ("written_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_drafts" ADD CONSTRAINT "reply_drafts_sent_by_users_id_fk" FOREIGN KEY ("sent_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_settings" ADD CONSTRAINT "reply_settings_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_syncs" ADD CONSTRAINT "review_syncs_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_syncs" ADD CONSTRAINT "review_syncs_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_totals" ADD CONSTRAINT "review_totals_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_totals" ADD CONSTRAINT "review_totals_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_replies" ADD CONSTRAINT "saved_replies_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crawls" ADD CONSTRAINT "crawls_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crawls" ADD CONSTRAINT "crawls_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "issues" ADD CONSTRAINT "issues_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -431,6 +530,19 @@ CREATE INDEX "payments_checkout_id_index" ON "payments" USING btree ("checkout_i
 CREATE INDEX "refunds_payment_ref_index" ON "refunds" USING btree ("payment_ref");--> statement-breakpoint
 CREATE INDEX "metric_histories_workspace_id_index" ON "metric_histories" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "metric_syncs_workspace_id_index" ON "metric_syncs" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "reply_assignments_workspace_id_user_id_index" ON "reply_assignments" USING btree ("workspace_id","user_id");--> statement-breakpoint
+CREATE INDEX "reply_assignments_location_id_index" ON "reply_assignments" USING btree ("location_id");--> statement-breakpoint
+CREATE INDEX "reply_drafts_workspace_id_index" ON "reply_drafts" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "reply_drafts_location_id_index" ON "reply_drafts" USING btree ("location_id");--> statement-breakpoint
+CREATE INDEX "review_syncs_workspace_id_index" ON "review_syncs" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "review_totals_workspace_id_index" ON "review_totals" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "reviews_newest" ON "reviews" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_of_location" ON "reviews" USING btree ("location_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_by_rating" ON "reviews" USING btree ("workspace_id","rating","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_unanswered" ON "reviews" USING btree ("workspace_id","created_at","id") WHERE answered_at is null;--> statement-breakpoint
+CREATE INDEX "reviews_removed" ON "reviews" USING btree ("workspace_id","created_at","id") WHERE removed_at is not null;--> statement-breakpoint
+CREATE INDEX "reviews_words" ON "reviews" USING gin ("words");--> statement-breakpoint
+CREATE UNIQUE INDEX "saved_replies_name" ON "saved_replies" USING btree ("workspace_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "crawl_lock" ON "crawls" USING btree ("site_id") WHERE state in ('queued', 'crawling');--> statement-breakpoint
 CREATE INDEX "crawls_site_id_queued_at_index" ON "crawls" USING btree ("site_id","queued_at");--> statement-breakpoint
 CREATE INDEX "issues_page_id_index" ON "issues" USING btree ("page_id");--> statement-breakpoint
@@ -456,6 +568,13 @@ CREATE POLICY "read" ON "prices" AS PERMISSIVE FOR SELECT TO "local_seo_tenant" 
 CREATE POLICY "tenant" ON "refunds" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (payment_ref in (select ref from payments));--> statement-breakpoint
 CREATE POLICY "tenant" ON "metric_histories" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "metric_syncs" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "reply_assignments" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "reply_drafts" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "reply_settings" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "tenant" ON "review_syncs" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "review_totals" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "reviews" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "saved_replies" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "tenant" ON "crawls" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
 CREATE POLICY "tenant" ON "issues" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
 CREATE POLICY "tenant" ON "pages" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
@@ -468,6 +587,17 @@ CREATE POLICY "tenant" ON "workspaces" AS PERMISSIVE FOR ALL TO "local_seo_tenan
 -- Keeps a history uncompressed and in its row's page, so that a slice costs one page read.
 ALTER TABLE "metric_histories" SET (toast_tuple_target = 8160);--> statement-breakpoint
 ALTER TABLE "metric_histories" ALTER COLUMN "counts" SET STORAGE EXTERNAL;
+--> statement-breakpoint
+-- Under row-level security the planner may not use an index for `@@`, which is not leakproof. A
+-- view reads with its owner's rights, so this one can. It takes its rows' visibility from the
+-- policy's own two settings.
+CREATE VIEW "searchable_reviews" AS
+SELECT "id", "location_id", "created_at", "answered_at", "removed_at", "rating", "words"
+FROM "reviews"
+WHERE "workspace_id" = (SELECT nullif(current_setting('app.workspace', true), '')::uuid)
+  AND ((SELECT nullif(current_setting('app.locations', true), '') IS NULL)
+    OR "location_id" IN (SELECT unnest(nullif(current_setting('app.locations', true), '')::uuid[])));--> statement-breakpoint
+GRANT SELECT ON "searchable_reviews" TO "local_seo_tenant";
 --> statement-breakpoint
 -- Counters that a crash may lose, so they skip the log and its fsync.
 ALTER TABLE "pacers" SET UNLOGGED;--> statement-breakpoint
