@@ -2,7 +2,7 @@ import type { ResponseHeaders } from '../http/exchange';
 import { collapse, type PageFacts } from './page-facts';
 import type { Tag } from './walk-html';
 
-export const relsOf = (rel: string | undefined) => rel?.toLowerCase().match(/\S+/g) ?? [];
+export const relsOf = (rel: string | undefined): string[] => rel?.toLowerCase().match(/\S+/g) ?? [];
 
 const directivesOf = (content: string) => content.toLowerCase().split(/[\s,;]+/);
 
