@@ -1,0 +1,24 @@
+import type {
+  LinkingOptions,
+  NavigatorScreenParams,
+  ParamListBase,
+} from '@react-navigation/native';
+
+import { isTab, screenNames, screens } from './screens';
+
+type Routes = ParamListBase & { Tabs: NavigatorScreenParams<ParamListBase> };
+
+const pathsOf = (names: typeof screenNames) =>
+  Object.fromEntries(names.map((name) => [name, screens[name].path]));
+
+export const linking: LinkingOptions<Routes> = {
+  prefixes: ['localseo://'],
+  config: {
+    // A deep link opens on top of the tabs, so that Back has somewhere to go.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: pathsOf(screenNames.filter(isTab)) },
+      ...pathsOf(screenNames.filter((name) => !isTab(name))),
+    },
+  },
+};

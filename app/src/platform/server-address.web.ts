@@ -1,0 +1,3 @@
+export const serverAddress = () => location.origin;
+
+export const setServerAddress = null;

@@ -1,0 +1,22 @@
+import { View, type DimensionValue } from 'react-native';
+
+import { Stack } from './stack';
+import { useColors } from './theme';
+import { radius } from './tokens';
+
+export function Skeleton({ height = 20, width }: { height?: number; width?: DimensionValue }) {
+  const backgroundColor = useColors().divider;
+  return (
+    <View style={{ height, width, backgroundColor, borderRadius: radius.control, opacity: 0.6 }} />
+  );
+}
+
+export function SkeletonRows({ rows = 3, height = 56 }: { rows?: number; height?: number }) {
+  return (
+    <Stack role="progressbar" aria-label="Loading">
+      {Array.from({ length: rows }, (_, index) => (
+        <Skeleton key={index} height={height} />
+      ))}
+    </Stack>
+  );
+}
