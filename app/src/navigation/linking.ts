@@ -6,7 +6,7 @@ import type {
 
 import { isTab, screenNames, screens } from './screens';
 
-type Routes = ParamListBase & { Tabs: NavigatorScreenParams<ParamListBase> };
+type Routes = { Tabs: NavigatorScreenParams<ParamListBase> };
 
 const pathsOf = (names: typeof screenNames) =>
   Object.fromEntries(names.map((name) => [name, screens[name].path]));

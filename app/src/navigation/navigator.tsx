@@ -1,5 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -45,9 +50,9 @@ export function Navigator() {
   const info = current && screens[current];
 
   return (
-    <NavigationContainer
+    <NavigationContainer<ParamListBase>
       ref={navigationRef}
-      linking={linking}
+      linking={linking as LinkingOptions<ParamListBase>}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } }}
       documentTitle={{ formatter: (_, route) => `${titleOf(route?.name)} · Local SEO` }}
       onStateChange={follow}

@@ -37,7 +37,7 @@ export async function switchWorkspace(workspace: string | null) {
 export async function refreshMe() {
   const scope = scopeOf(currentMe());
   const me = await api('GET /me').catch((error: unknown) => {
-    if (hasCode(error, 'forbidden') || hasCode(error, 'not_found')) {
+    if (hasCode(error, 'not_a_member')) {
       return api('GET /me', { workspace: null });
     }
     throw error;
