@@ -87,6 +87,10 @@ export interface AuditResult {
   pagesCrawled: number;
   pages: AuditedPage[];
   issues: AuditIssue[];
+  /** Complete, and nothing failed to load that could hold the only link to another page. */
+  sawWholeSite: boolean;
   /** Addresses that were found but gave no lasting answer, or were not asked. */
   unchecked: string[];
+  /** Rules that were not applied, because they need more of the site than this crawl saw. */
+  undecidedRules: string[];
 }

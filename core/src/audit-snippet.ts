@@ -1,7 +1,7 @@
 /** Google cuts a search result's lines by their width in Arial, not by their length. */
 export const snippetLimits = {
-  title: { fontSize: 20, maxWidth: 560 },
-  description: { fontSize: 14, maxWidth: 985 },
+  title: { fontSize: 20, minWidth: 90, maxWidth: 560 },
+  description: { fontSize: 14, minWidth: 250, maxWidth: 985 },
 } as const;
 export type SnippetPart = keyof typeof snippetLimits;
 
@@ -37,6 +37,11 @@ export function pixelWidth(text: string, part: SnippetPart): number {
 
 export function fitsSnippet(text: string, part: SnippetPart): boolean {
   return pixelWidth(text, part) <= snippetLimits[part].maxWidth;
+}
+
+/** About ten letters of a title, or forty of a description. */
+export function isTooShort(text: string, part: SnippetPart): boolean {
+  return pixelWidth(text, part) < snippetLimits[part].minWidth;
 }
 
 /** The text as a search result shows it: whole, or cut after a word and ended with "…". */

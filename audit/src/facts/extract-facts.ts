@@ -46,6 +46,7 @@ export function extractFacts(html: string, url: string, headers: ResponseHeaders
     itemTypes: [],
     blocks: text.blocks,
     hasScript: false,
+    hasEmbeddedContent: false,
     hasAppRoot: false,
   };
   let baseHref: string | undefined;
@@ -148,6 +149,9 @@ export function extractFacts(html: string, url: string, headers: ResponseHeaders
         if (!attributes.has('nomodule')) addResource('script', attributes.get('src'));
         break;
       case 'iframe':
+      case 'video':
+      case 'textarea':
+        facts.hasEmbeddedContent = true;
         addResource('frame', attributes.get('src'));
         break;
       case 'form':

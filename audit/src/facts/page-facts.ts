@@ -79,6 +79,8 @@ export interface PageFacts {
   itemTypes: string[];
   blocks: TextBlock[];
   hasScript: boolean;
+  /** A frame, a video or a form's message box. */
+  hasEmbeddedContent: boolean;
   /** It has an element of the kind that a JavaScript framework draws into. */
   hasAppRoot: boolean;
 }

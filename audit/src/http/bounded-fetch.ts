@@ -18,6 +18,8 @@ export interface FetchOptions {
   maxBytes?: number;
   /** With `manual`, a redirect is returned like any other answer. */
   redirect?: 'follow' | 'manual';
+  /** Says whether to follow a redirect to this address. If not, the redirect is returned. */
+  follows?: (url: string) => boolean;
   signal?: AbortSignal;
   /** Says from the headers whether to download the body. If not, it comes back empty. */
   wantsBody?: (status: number, headers: ResponseHeaders) => boolean;
@@ -86,7 +88,7 @@ export async function boundedFetch(address: string, options: FetchOptions): Prom
       wantsBody: (status, received) => !isRedirect(status, received) && wantsBody(status, received),
     });
     const target = options.redirect === 'manual' ? null : redirectTarget(answer, url.href);
-    if (!target) {
+    if (!target || options.follows?.(target.href) === false) {
       const encodings = answer.body.length > 0 ? answer.headers['content-encoding'] : undefined;
       for (const encoding of encodings?.toLowerCase().split(',', 3).reverse() ?? []) {
         answer.body = decompress(answer.body, encoding.trim(), maxBytes);

@@ -1,0 +1,53 @@
+import { cutToSnippet, fitsSnippet } from '@local-seo/core/audit-snippet';
+import type { Page } from '../crawl/page';
+import type { Material } from './material';
+import { sentencesOf } from './sentences';
+
+const separator = / [|·•»–—-] /g;
+const emptyHeading = /^(home(page)?|welcome|hello|start(seite)?|accueil|inicio)\W*$/i;
+const mentions = (text: string, part: string) => text.toLowerCase().includes(part.toLowerCase());
+
+/** The title without its last parts, which are usually the site's name and slogan. */
+function shortenings(title: string): string[] {
+  return [...title.matchAll(separator)].map(({ index }) => title.slice(0, index)).reverse();
+}
+
+/** Only punctuation joins the parts, so a draft stays in the page's language. */
+function withBusiness(subject: string, name: string | null, town: string | null): string[] {
+  const missing = [name, town].flatMap((part) => (part && !mentions(subject, part) ? part : []));
+  const endings = [missing.join(', '), ...missing].filter(Boolean);
+  return [...endings.map((ending) => `${subject} | ${ending}`), subject];
+}
+
+/** Possible titles, best first. The caller takes the first that fits and is not in use. */
+export function draftTitles(
+  page: Page,
+  rule: string,
+  isStart: boolean,
+  material: Material,
+): string[] {
+  const { name, town } = material.businessOf(page);
+  const title = page.title ?? '';
+  // Documentation tools end each heading with a link mark.
+  const tidy = (heading: string) =>
+    heading.replace(/[\s¶#:]+$/u, (end) => (end === '#' ? end : ''));
+  const [first] = page.headings;
+  const [own] = material.own(page.headings);
+  const hasOwnMain = own !== undefined && (own === first || page.h1.includes(own));
+  const subjects = (own === undefined ? [] : [own]).map(tidy);
+  if (first && own && !hasOwnMain) subjects.unshift(`${tidy(first)}: ${tidy(own)}`);
+  if (rule === 'title-too-short') subjects.unshift(title);
+  if (isStart && name) subjects.push(name);
+  if (subjects.length === 0) {
+    subjects.push(...sentencesOf(material.own(page.paragraphs)[0] ?? '').slice(0, 1));
+  }
+
+  const usable = subjects.filter((subject) => subject !== '' && !emptyHeading.test(subject));
+  const tooLong = rule === 'title-too-long';
+  const cut = (tooLong ? [title, ...usable] : usable).filter((text) => !fitsSnippet(text, 'title'));
+  return [
+    ...(tooLong ? shortenings(title) : []),
+    ...usable.flatMap((subject) => withBusiness(subject, name, town)),
+    ...cut.map((text) => cutToSnippet(text, 'title')),
+  ];
+}
