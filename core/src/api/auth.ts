@@ -55,6 +55,17 @@ export const authApi = defineApi({
      */
     response: z.object({ url: z.url() }),
   },
+  'POST /auth/apple': {
+    summary: "Trade the code from Apple's sheet on iOS for a ticket",
+    access: 'public',
+    /** The sheet is given the `state` and `nonce` of the address from `/auth/start`. */
+    body: z.object({
+      state: z.string().max(200),
+      code: z.string().max(2000),
+      name: z.string().max(100).nullable(),
+    }),
+    response: z.object({ ticket: z.string() }),
+  },
   'POST /auth/finish': {
     summary: 'Redeem a one-time ticket. Connecting and linking need a session',
     access: 'public',

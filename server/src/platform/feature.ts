@@ -8,7 +8,7 @@ import type { QueueEntry } from './queue';
 
 export interface Download {
   name: string;
-  content: string | Uint8Array<ArrayBuffer> | ReadableStream;
+  content: string | Uint8Array<ArrayBuffer> | ReadableStream | AsyncIterable<string | Uint8Array>;
 }
 
 type Call<E> = InputOf<E> & {

@@ -3,6 +3,7 @@ import type pg from 'pg';
 import { fromDrizzle, PgBoss, type ConstructorOptions } from 'pg-boss';
 
 import type { Config } from './config';
+import { anyOf } from './database/columns';
 import type { Database, Tx } from './database/database';
 import type { Event, Job, JobRun } from './jobs';
 import { describeError, type Log } from './log';
@@ -71,6 +72,7 @@ export async function openQueue(config: Config, db: Database, log: Log, entries:
       retryDelayMax: 3600,
       expireInSeconds: job.timeoutSeconds ?? 900,
       heartbeatSeconds: 30,
+      deleteAfterSeconds: 3 * 86_400,
     });
   }
 
@@ -103,6 +105,13 @@ export async function openQueue(config: Config, db: Database, log: Log, entries:
     work,
     async publish<Data extends object>(tx: Tx, { event }: Event<Data>, data: Data) {
       for (const entry of entries) if (entry.event === event) await enqueue(tx, entry.job, data);
+    },
+    /** Drops every job, finished or not, whose data names one of these users or workspaces. */
+    async forget(tx: Tx, ids: string[]) {
+      const names = (key: string) => anyOf(sql`data ->> ${key}`, ids);
+      await tx.execute(
+        sql`delete from pgboss.job where ${names('workspaceId')} or ${names('userId')}`,
+      );
     },
     /** No other process can hold the embedded database, so its active jobs died with the last. */
     async reclaimAbandoned() {

@@ -2,7 +2,7 @@ import { authApi, authProviders } from '@local-seo/core/api/auth';
 import { bodyLimit } from 'hono/body-limit';
 
 import { implement, onSchedule, type Feature } from '../../platform/feature';
-import { callbackPath, handleCallback, type Callback } from './flows';
+import { callbackPath, handleAppleSheet, handleCallback, type Callback } from './flows';
 import { finishAuth, getMe, startAuth } from './service';
 import { removeExpired, setSessionCookie, signOut } from './sessions';
 
@@ -12,9 +12,8 @@ export const authFeature: Feature = {
       notice: deps.notice,
       providers: authProviders.filter((provider) => deps[provider]),
     }),
-    'POST /auth/start': async ({ deps, actor, body }) => ({
-      url: (await startAuth(deps, actor, body)).url,
-    }),
+    'POST /auth/start': ({ deps, actor, body }) => startAuth(deps, actor, body),
+    'POST /auth/apple': ({ deps, body }) => handleAppleSheet(deps, body),
     'POST /auth/finish': async ({ deps, actor, body, http }) => {
       const { platform, ...result } = await finishAuth(deps, actor, body);
       if (platform !== 'web' || !result.token) return result;

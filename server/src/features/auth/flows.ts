@@ -33,7 +33,7 @@ export const callbackPath = (provider: AuthProvider) => `/auth/${provider}/callb
 export const finishUrl = ({ publicUrl }: Deps, platform: Flow['platform']) =>
   platform === 'web' ? `${publicUrl}/auth/finish` : 'localseo://auth/finish';
 
-export function appleOf({ apple }: Deps) {
+function appleOf({ apple }: Deps) {
   if (!apple) throw new AppError('not_set_up', 'Sign in with Apple is not set up on this server.');
   return apple;
 }
@@ -62,11 +62,11 @@ export async function startFlow(deps: Deps, request: FlowRequest) {
     payloadSealed: deps.secrets.seal(checks.codeVerifier),
     expiresAt: later(deps.clock.now(), FLOW_LIFE),
   });
-  return { url, state: checks.state, nonce: checks.nonce };
+  return { url };
 }
 
 /** Ends the provider's part, once. Its `prove` checks the answer; the result waits under a ticket. */
-export async function completeFlow(
+async function completeFlow(
   deps: Deps,
   provider: AuthProvider,
   state: string,
@@ -110,6 +110,18 @@ export async function handleCallback(deps: Deps, provider: AuthProvider, callbac
   });
   const query = outcome.ticket ? `ticket=${outcome.ticket}` : `error=${outcome.error}`;
   return `${returnTo ?? finishUrl(deps, 'web')}?${query}`;
+}
+
+export async function handleAppleSheet(
+  deps: Deps,
+  input: { state: string; code: string; name: string | null },
+) {
+  const apple = appleOf(deps);
+  const { ticket } = await completeFlow(deps, 'apple', input.state, (checks) =>
+    apple.exchangeNative(input.code, checks, input.name),
+  );
+  if (!ticket) throw new AppError('sign_in_failed');
+  return { ticket };
 }
 
 /** A ticket works once, and only with the verifier of whoever began the flow. */

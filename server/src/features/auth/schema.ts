@@ -2,7 +2,8 @@ import { authProviders, platforms } from '@local-seo/core/api/auth';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { id, instant } from '../../platform/database/columns';
-import { userId, users, workspaceId } from '../workspaces/schema';
+import { tenantPolicy } from '../../platform/database/tenancy';
+import { memberKey, userId, users, workspaceId } from '../workspaces/schema';
 
 /** A way to sign in. Identities are never matched by email. */
 export const identities = pgTable(
@@ -51,12 +52,16 @@ export const authFlows = pgTable('auth_flows', {
 });
 
 /** Read-only access for a member's own tools. It sees what they see, and ends with their membership. */
-export const apiTokens = pgTable('api_tokens', {
-  id: id(),
-  workspaceId: workspaceId(),
-  userId: userId(),
-  name: text().notNull(),
-  tokenDigest: text().notNull().unique(),
-  createdAt: instant().notNull(),
-  lastUsedAt: instant(),
-});
+export const apiTokens = pgTable(
+  'api_tokens',
+  {
+    id: id(),
+    workspaceId: workspaceId(),
+    userId: userId(),
+    name: text().notNull(),
+    tokenDigest: text().notNull().unique(),
+    createdAt: instant().notNull(),
+    lastUsedAt: instant(),
+  },
+  (table) => [memberKey('api_tokens_member', table), tenantPolicy()],
+);

@@ -10,7 +10,7 @@ import { connections } from '../connections/schema';
 import { saveConnection } from '../connections/service';
 import { locations } from '../locations/schema';
 import { users } from '../workspaces/schema';
-import { createWorkspace, membershipsOf } from '../workspaces/service';
+import { ensureWorkspace, membershipsOf } from '../workspaces/service';
 import { finishUrl, redeemTicket, startFlow, type Proof } from './flows';
 import { identities } from './schema';
 import { createSession } from './sessions';
@@ -63,7 +63,7 @@ async function findOrCreateUser(deps: Deps, tx: Tx, provider: AuthProvider, proo
 
   const now = deps.clock.now();
   const [user] = await tx.insert(users).values({ email, name, createdAt: now }).returning();
-  await createWorkspace(tx, user!, now);
+  await ensureWorkspace(tx, user!.id, now);
   // Two first sign-ins at once: the later one is undone, and succeeds when tried again.
   if ((await saveIdentity(deps, tx, provider, proof, user!.id)) !== user!.id) {
     throw new AppError('sign_in_failed');

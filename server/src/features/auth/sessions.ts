@@ -6,6 +6,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import type { Deps } from '../../deps';
 import { DAY, later } from '../../platform/clock';
 import type { Tx } from '../../platform/database/database';
+import { rateLimits } from '../../platform/schema';
 import { authFlows, sessions } from './schema';
 
 export const SESSION_COOKIE = 'session';
@@ -49,6 +50,7 @@ export async function signOut({ db }: Deps, http: Context, sessionId: string) {
 }
 
 export async function removeExpired({ db, clock }: Deps) {
+  await db.system.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
   await db.system.delete(authFlows).where(lt(authFlows.expiresAt, clock.now()));
   await db.system
     .delete(sessions)

@@ -2,7 +2,6 @@ import { googleProblems } from '@local-seo/core/google-problems';
 import type { Profile } from '@local-seo/core/profile';
 import { sql } from 'drizzle-orm';
 import {
-  foreignKey,
   index,
   jsonb,
   pgTable,
@@ -21,7 +20,7 @@ import {
   visibleLocation,
 } from '../../platform/database/tenancy';
 import { connections } from '../connections/schema';
-import { members, workspaceId } from '../workspaces/schema';
+import { memberKey, workspaceId } from '../workspaces/schema';
 
 const connectionId = () =>
   uuid()
@@ -121,11 +120,7 @@ export const memberGroups = pgTable(
   { workspaceId: workspaceId(), userId: uuid().notNull(), groupId: groupId() },
   (table) => [
     primaryKey({ columns: [table.workspaceId, table.userId, table.groupId] }),
-    foreignKey({
-      name: 'member_groups_member',
-      columns: [table.workspaceId, table.userId],
-      foreignColumns: [members.workspaceId, members.userId],
-    }).onDelete('cascade'),
+    memberKey('member_groups_member', table),
     tenantPolicy(unlimited),
   ],
 );

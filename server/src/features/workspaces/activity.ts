@@ -2,7 +2,7 @@ import type { Deps } from '../../deps';
 import type { Tx } from '../../platform/database/database';
 import { activity } from './schema';
 
-interface Entry extends Pick<typeof activity.$inferInsert, 'kind' | 'locationId'> {
+interface Entry extends Pick<typeof activity.$inferInsert, 'kind' | 'locationId' | 'aboutUserId'> {
   /** Follows the person's name: "replied to a 2★ review". It is kept, so no Google content. */
   summary: string;
 }

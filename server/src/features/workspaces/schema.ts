@@ -1,7 +1,9 @@
+import { activityKinds } from '@local-seo/core/api/team';
 import { roles } from '@local-seo/core/roles';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  foreignKey,
   index,
   pgTable,
   primaryKey,
@@ -62,7 +64,13 @@ export const members = pgTable(
   ],
 );
 
-export const activityKinds = ['reply', 'fix', 'order', 'access', 'location', 'report'] as const;
+/** For a row that goes when its user leaves its workspace. */
+export const memberKey = (name: string, table: Record<'workspaceId' | 'userId', AnyPgColumn>) =>
+  foreignKey({
+    name,
+    columns: [table.workspaceId, table.userId],
+    foreignColumns: [members.workspaceId, members.userId],
+  }).onDelete('cascade');
 
 export const activity = pgTable(
   'activity',
@@ -72,6 +80,8 @@ export const activity = pgTable(
     userId: byUser(),
     kind: text({ enum: activityKinds }).notNull(),
     summary: text().notNull(),
+    /** Whose name follows the summary. It is no text, so that it goes with their account. */
+    aboutUserId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     /** No foreign key: the entry outlives the location. */
     locationId: uuid(),
     at: instant().notNull(),

@@ -1,21 +1,20 @@
 import { asc, eq } from 'drizzle-orm';
 
 import type { Tx } from '../../platform/database/database';
-import { members, workspaces } from './schema';
+import { members, users, workspaces } from './schema';
 
-export async function createWorkspace(
-  tx: Tx,
-  owner: { id: string; name: string | null },
-  now: Date,
-) {
-  const name = owner.name ? `${owner.name.slice(0, 60)}’s workspace` : 'My workspace';
+/** Everyone has a workspace: at first sign-in, and again after leaving their last. */
+export async function ensureWorkspace(tx: Tx, userId: string, now: Date) {
+  if ((await tx.$count(members, eq(members.userId, userId))) > 0) return;
+  const [user] = await tx.select().from(users).where(eq(users.id, userId));
+  const name = user?.name ? `${user.name.slice(0, 60)}’s workspace` : 'My workspace';
   const [workspace] = await tx
     .insert(workspaces)
-    .values({ name, createdBy: owner.id, createdAt: now })
+    .values({ name, createdBy: userId, createdAt: now })
     .returning();
-  const workspaceId = workspace!.id;
-  await tx.insert(members).values({ workspaceId, userId: owner.id, role: 'owner', joinedAt: now });
-  return workspaceId;
+  await tx
+    .insert(members)
+    .values({ workspaceId: workspace!.id, userId, role: 'owner', joinedAt: now });
 }
 
 /** Oldest first, so that a user's own workspace leads. */

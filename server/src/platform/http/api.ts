@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import { OpenAPIHono, type RouteConfig } from '@hono/zod-openapi';
 import { errorSchema } from '@local-seo/core/api/common';
 import type { Endpoint } from '@local-seo/core/api/endpoint';
@@ -60,7 +62,10 @@ function reply(http: Context, { response, file }: Endpoint, result: unknown) {
   if (!file) return http.body(null, 204);
   const { name, content } = result as Download;
   const headers = { 'Content-Type': file, 'Content-Disposition': contentDisposition(name) };
-  return http.body(content, 200, headers);
+  const isPieces = typeof content === 'object' && Symbol.asyncIterator in content;
+  if (!isPieces) return http.body(content, 200, headers);
+  const bytes = Readable.toWeb(Readable.from(content, { objectMode: false }));
+  return http.body(bytes as ReadableStream, 200, headers);
 }
 
 /** Serves routes in a fixed order: who is calling, may they, how often, and then the input. */
