@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -108,6 +109,20 @@ export async function startTestServer(options: TestServerOptions = {}) {
         workspaceId: workspace.id,
         locations: await api('GET /locations'),
       };
+    },
+
+    /** Invites a new person into the owner's workspace, and returns their client for it. */
+    async join(owner: Api, role: string, groupIds: string[] | null = null) {
+      const { email } = standins.google.addUser({ email: `${role}-${randomUUID()}@example.test` });
+      const { url: link } = await owner('POST /invitations', {
+        body: { name: role, access: { role, groupIds } },
+      });
+      const own = await signIn(email);
+      const { workspaceId } = await own('POST /invitations/accept', {
+        body: { token: link.split('/').pop() },
+      });
+      const api = own.inWorkspace(workspaceId);
+      return { api, own, email, userId: (await api('GET /me')).user.id };
     },
 
     /** Runs the named sweeps, or all of them, as their schedules would. */

@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 
@@ -6,6 +8,8 @@ import { assetPath } from '../assets';
 /** The exported app. Every path without a file extension is one of its screens. */
 export function createWebApp(publicUrl: string) {
   const root = assetPath('app/dist');
+  // The API works from source without an exported app.
+  if (!existsSync(root)) return new Hono();
   const index = serveStatic({ root, path: 'index.html', precompressed: true });
   const home = new URL(publicUrl);
 
