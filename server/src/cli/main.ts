@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 
 import { Command } from 'commander';
 
-import { SetupError } from '../platform/settings';
+import { SetupError } from '../platform/setup-error';
+import { auditCommand } from './audit';
 import { demoCommand } from './demo';
 import { serveCommand } from './serve';
 
@@ -12,7 +13,8 @@ if (existsSync('.env')) process.loadEnvFile();
 const program = new Command('local-seo')
   .description('Local SEO Dashboard')
   .addCommand(serveCommand)
-  .addCommand(demoCommand);
+  .addCommand(demoCommand)
+  .addCommand(auditCommand);
 
 try {
   await program.parseAsync();

@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Config } from './config';
-import { SetupError } from './settings';
+import { SetupError } from './setup-error';
 
 export const randomToken = () => randomBytes(32).toString('base64url');
 

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-export type Env = Record<string, string | undefined>;
+import { SetupError } from './setup-error';
 
-/** A fault that the operator must mend. The command line prints it without a stack. */
-export class SetupError extends Error {}
+export type Env = Record<string, string | undefined>;
 
 /** Reads settings from the environment. An empty value counts as unset. */
 export function readSettings<Shape extends z.ZodRawShape>(shape: Shape, env: Env) {

@@ -5,7 +5,7 @@ import { getConstructionPlans } from 'pg-boss';
 
 import type { Config } from '../config';
 import type { Log } from '../log';
-import { SetupError } from '../settings';
+import { SetupError } from '../setup-error';
 import { migrate } from './migrate';
 import { enterScope, type Scope } from './tenancy';
 

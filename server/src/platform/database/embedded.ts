@@ -10,7 +10,7 @@ import pg from 'pg';
 import { startWorker } from '../assets';
 import { MINUTE } from '../clock';
 import type { Log } from '../log';
-import { SetupError } from '../settings';
+import { SetupError } from '../setup-error';
 
 const TERMINATE = 'X'.charCodeAt(0);
 

@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 
-import { SetupError } from '../settings';
+import { SetupError } from '../setup-error';
 
 /** Takes the port before anything else starts, so that the address is known and a clash is early. */
 export async function listen(host: string, port: number) {
