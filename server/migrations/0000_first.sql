@@ -1,3 +1,43 @@
+CREATE TABLE "alert_settings" (
+	"workspace_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"chosen" jsonb NOT NULL,
+	CONSTRAINT "alert_settings_workspace_id_user_id_pk" PRIMARY KEY("workspace_id","user_id")
+);
+--> statement-breakpoint
+ALTER TABLE "alert_settings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "alerts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"workspace_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"target" jsonb NOT NULL,
+	"swing" jsonb,
+	"location_id" uuid,
+	"site_id" uuid,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"push_due_at" timestamp (3) with time zone,
+	CONSTRAINT "alerts_workspaceId_userId_key_unique" UNIQUE("workspace_id","user_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "alerts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "push_tickets" (
+	"id" text PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "push_tokens_sessionId_unique" UNIQUE("session_id")
+);
+--> statement-breakpoint
 CREATE TABLE "api_tokens" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -468,6 +508,13 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+ALTER TABLE "alert_settings" ADD CONSTRAINT "alert_settings_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_settings" ADD CONSTRAINT "alert_settings_member" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."members"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_member" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."members"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_token_push_tokens_token_fk" FOREIGN KEY ("token") REFERENCES "public"."push_tokens"("token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_tokens" ADD CONSTRAINT "api_tokens_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_tokens" ADD CONSTRAINT "api_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_tokens" ADD CONSTRAINT "api_tokens_member" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."members"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -532,6 +579,10 @@ ALTER TABLE "activity" ADD CONSTRAINT "activity_about_user_id_users_id_fk" FOREI
 ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workspaces" ADD CONSTRAINT "workspaces_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alerts_workspace_id_user_id_position_index" ON "alerts" USING btree ("workspace_id","user_id","position");--> statement-breakpoint
+CREATE INDEX "alerts_location_id_index" ON "alerts" USING btree ("location_id");--> statement-breakpoint
+CREATE INDEX "alerts_push_due_at_index" ON "alerts" USING btree ("push_due_at") WHERE push_due_at is not null;--> statement-breakpoint
+CREATE INDEX "push_tickets_token_index" ON "push_tickets" USING btree ("token");--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "connections_google_sub_index" ON "connections" USING btree ("google_sub");--> statement-breakpoint
@@ -571,6 +622,8 @@ CREATE INDEX "site_locations_location_id_index" ON "site_locations" USING btree 
 CREATE INDEX "invitations_workspace_id_index" ON "invitations" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "activity_workspace_id_at_id_index" ON "activity" USING btree ("workspace_id","at","id");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
+CREATE POLICY "tenant" ON "alert_settings" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "tenant" ON "alerts" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "api_tokens" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "tenant" ON "connections" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "tenant" ON "google_profiles" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and (select nullif(current_setting('app.locations', true), '') is null));--> statement-breakpoint
