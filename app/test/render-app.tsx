@@ -1,5 +1,5 @@
 import { AppError } from '@local-seo/core/errors';
-import { onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure, render } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 
@@ -9,6 +9,7 @@ import { forgetUser, setIdentity } from '../src/platform/identity';
 import { Providers } from '../src/providers';
 
 configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 export const idOf = (number: number) =>
   `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
