@@ -7,7 +7,12 @@ import type { Deps } from '../../deps';
 import type { Tx } from '../../platform/database/database';
 import { prices } from './schema';
 
-export const NOT_SET_UP = 'Purchases are not set up on this server.';
+const NOT_SET_UP = 'Purchases are not set up on this server.';
+
+export function squareOf({ square }: Deps) {
+  if (!square) throw new AppError('not_set_up', NOT_SET_UP);
+  return square;
+}
 
 export const currencyOf = ({ square }: Deps) => square?.currency ?? 'USD';
 

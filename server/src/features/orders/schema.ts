@@ -113,6 +113,7 @@ export const checkouts = pgTable(
     orderId: uuid().references(() => orders.id, { onDelete: 'set null' }),
     amountCents: integer().notNull(),
     currency: currency(),
+    platform: text().$type<BuyPlatform>().notNull(),
     linkRef: text(),
     orderRef: text().unique(),
     url: text(),

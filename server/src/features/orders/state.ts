@@ -1,8 +1,18 @@
-import { canMove, type OrderState } from '@local-seo/core/orders';
+import { randomUUID } from 'node:crypto';
+
+import {
+  canMove,
+  CHECKOUT_MINUTES,
+  orderName,
+  productWords,
+  type OrderState,
+} from '@local-seo/core/orders';
 import { eq } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
 import type { Tx } from '../../platform/database/database';
+import { raiseAlerts } from '../alerts/raise';
+import { orderFailed } from './events';
 import { orderHistory, orders, type OrderRow } from './schema';
 
 /** Everything that changes an order or its money takes this lock first. */
@@ -48,5 +58,25 @@ export async function moveOrder(
   return moved;
 }
 
-/** Tells the customer. */
-export async function alertOrder(_deps: Deps, _tx: Tx, _order: OrderRow, _title: string) {}
+export async function failOrder(deps: Deps, tx: Tx, pending: OrderRow) {
+  const note = `Not paid within ${CHECKOUT_MINUTES} minutes`;
+  const order = await moveOrder(deps, tx, pending, 'failed', note);
+  await deps.queue.publish(tx, orderFailed, eventOf(order));
+  return order;
+}
+
+/** Tells those who may see the order. Call it only in the transaction that makes the news. */
+export async function alertOrder(deps: Deps, tx: Tx, order: OrderRow, news: string) {
+  const { id: orderId, workspaceId, product, scope } = order;
+  await raiseAlerts(deps, tx, [
+    {
+      workspaceId,
+      kind: 'order',
+      key: `order:${randomUUID()}`,
+      title: `${orderName(order)}: ${news}`,
+      body: `${productWords[product].name} for ${scope}`,
+      target: { type: 'order', orderId },
+      siteId: order.siteId,
+    },
+  ]);
+}
