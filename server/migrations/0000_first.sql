@@ -165,6 +165,7 @@ CREATE TABLE "checkouts" (
 	"order_id" uuid,
 	"amount_cents" integer NOT NULL,
 	"currency" text NOT NULL,
+	"platform" text NOT NULL,
 	"link_ref" text,
 	"order_ref" text,
 	"url" text,
