@@ -1,4 +1,5 @@
 import type { Rule } from './rule';
+import { addressMismatch } from './rules/address-mismatch';
 import { altFilename } from './rules/alt-filename';
 import { altMissing } from './rules/alt-missing';
 import { altPlaceholder } from './rules/alt-placeholder';
@@ -48,11 +49,14 @@ import { linkRedirectLoop } from './rules/link-redirect-loop';
 import { linkRedirected } from './rules/link-redirected';
 import { linkSoft404 } from './rules/link-soft-404';
 import { linkToOwnComputer } from './rules/link-to-own-computer';
+import { localBusinessInvalid } from './rules/local-business-invalid';
+import { localBusinessMissing } from './rules/local-business-missing';
 import { metaRefresh } from './rules/meta-refresh';
 import { mixedContent } from './rules/mixed-content';
 import { orphanPage } from './rules/orphan-page';
 import { pageHeavy } from './rules/page-heavy';
 import { pageNofollow } from './rules/page-nofollow';
+import { phoneMismatch } from './rules/phone-mismatch';
 import { profileLinkBroken } from './rules/profile-link-broken';
 import { resourceBroken } from './rules/resource-broken';
 import { robotsBlocksGoogle } from './rules/robots-blocks-google';
@@ -70,6 +74,8 @@ import { socialImageRelative } from './rules/social-image-relative';
 import { socialTagsMissing } from './rules/social-tags-missing';
 import { structuredDataInvalid } from './rules/structured-data-invalid';
 import { structuredDataNoContext } from './rules/structured-data-no-context';
+import { tapToCallMissing } from './rules/tap-to-call-missing';
+import { tapToCallWrong } from './rules/tap-to-call-wrong';
 import { textGarbled } from './rules/text-garbled';
 import { titleDuplicate } from './rules/title-duplicate';
 import { titleMissing } from './rules/title-missing';
@@ -82,6 +88,7 @@ import { viewportMissing } from './rules/viewport-missing';
 import { viewportNoZoom } from './rules/viewport-no-zoom';
 
 export const rules: Rule[] = [
+  addressMismatch,
   altFilename,
   altMissing,
   altPlaceholder,
@@ -131,11 +138,14 @@ export const rules: Rule[] = [
   linkRedirected,
   linkSoft404,
   linkToOwnComputer,
+  localBusinessInvalid,
+  localBusinessMissing,
   metaRefresh,
   mixedContent,
   orphanPage,
   pageHeavy,
   pageNofollow,
+  phoneMismatch,
   profileLinkBroken,
   resourceBroken,
   robotsBlocksGoogle,
@@ -153,6 +163,8 @@ export const rules: Rule[] = [
   socialTagsMissing,
   structuredDataInvalid,
   structuredDataNoContext,
+  tapToCallMissing,
+  tapToCallWrong,
   textGarbled,
   titleDuplicate,
   titleMissing,

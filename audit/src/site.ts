@@ -69,8 +69,8 @@ export class Site {
   }
 
   /** The page that a profile's website link opens. */
-  landingPageAt(website: string | null): Page | null {
-    return this.pageAt(profileLink(website));
+  landingPageOf(business: Business): Page | null {
+    return this.once(business, () => this.pageAt(profileLink(business.website)));
   }
 
   /** For `/index.html`, say, the same page at `/`. Otherwise the page itself. */

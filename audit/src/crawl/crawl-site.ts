@@ -50,7 +50,7 @@ async function followStart(url: string, visitor: Visitor): Promise<Target> {
 }
 
 export async function crawlSite(options: AuditOptions, judge: PageJudge): Promise<Crawl> {
-  const { dispatcher, userAgent = defaultUserAgent, onProgress } = options;
+  const { dispatcher, userAgent = defaultUserAgent, onProgress, businesses = [] } = options;
   const maxPages = within(options.maxPages ?? auditLimits.defaultPages, auditLimits.maxPages);
   const concurrency = options.concurrency ?? auditLimits.defaultConcurrency;
   const stopping = new AbortController();
@@ -73,7 +73,7 @@ export async function crawlSite(options: AuditOptions, judge: PageJudge): Promis
     frontier,
     onPage(target, reading, html) {
       if (pages.length === 0) cms = detectCms(reading, html, reading.headers);
-      target.page = keepPage(reading, target, frontier);
+      target.page = keepPage(reading, target, frontier, businesses.length > 0);
       count.findings += judge(target.page, reading, pages.push(target.page) === 1);
     },
   };
@@ -128,7 +128,7 @@ export async function crawlSite(options: AuditOptions, judge: PageJudge): Promis
       const sitemaps = { found: false, whole: false, failed: false, invalid: [] };
       return { ...crawl, sitemaps, cappedBecause: null };
     }
-    for (const { website } of options.businesses ?? []) {
+    for (const { website } of businesses) {
       const url = profileLink(website);
       if (url) frontier.add(url, 'page');
     }

@@ -3,6 +3,7 @@ import { withoutTracking } from '@local-seo/core/audit-address';
 import type { PageFacts } from '../facts/page-facts';
 import { type DataBlock, textIn, topNodes, typesOf } from '../facts/structured-data';
 import type { ResponseHeaders } from '../http/exchange';
+import { type Contact, contactOf } from '../local/contact';
 import type { Frontier } from './frontier';
 import type { Target } from './target';
 
@@ -36,6 +37,7 @@ export interface Page {
   hasEmbeddedContent: boolean;
   /** Equal on pages whose own text and pictures are equal. */
   fingerprint: string;
+  contact: Contact;
   links: Target[];
   nofollowLinks: Target[];
   images: Target[];
@@ -96,7 +98,12 @@ function textsOf(reading: Reading) {
 }
 
 /** Also hands the frontier every address that the page mentions. */
-export function keepPage(reading: Reading, target: Target, frontier: Frontier): Page {
+export function keepPage(
+  reading: Reading,
+  target: Target,
+  frontier: Frontier,
+  hasProfiles: boolean,
+): Page {
   const add = (kind: Target['kind'], items: { url: string | null }[]) => {
     const targets = new Set<Target>();
     for (const { url } of items) {
@@ -114,7 +121,7 @@ export function keepPage(reading: Reading, target: Target, frontier: Frontier): 
     url: target.url,
     target,
     // Cloning copies the strings, which as slices would keep the whole page in memory.
-    ...structuredClone(textsOf(reading)),
+    ...structuredClone({ ...textsOf(reading), contact: contactOf(reading, hasProfiles) }),
     noindex: reading.robots.includes('noindex'),
     links,
     nofollowLinks: add('page', nofollow),

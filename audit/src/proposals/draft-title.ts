@@ -1,15 +1,14 @@
 import { cutToSnippet, fitsSnippet } from '@local-seo/core/audit-snippet';
 import type { Page } from '../crawl/page';
-import type { Material } from './material';
+import { type Material, titleSeparator } from './material';
 import { sentencesOf } from './sentences';
 
-const separator = / [|·•»–—-] /g;
 const emptyHeading = /^(home(page)?|welcome|hello|start(seite)?|accueil|inicio)\W*$/i;
 const mentions = (text: string, part: string) => text.toLowerCase().includes(part.toLowerCase());
 
 /** The title without its last parts, which are usually the site's name and slogan. */
 function shortenings(title: string): string[] {
-  return [...title.matchAll(separator)].map(({ index }) => title.slice(0, index)).reverse();
+  return [...title.matchAll(titleSeparator)].map(({ index }) => title.slice(0, index)).reverse();
 }
 
 /** Only punctuation joins the parts, so a draft stays in the page's language. */

@@ -1,6 +1,6 @@
 import type { AuditIssue, AuditResult } from '@local-seo/audit/audit-result';
 import { ruleCatalogue } from '@local-seo/audit/rule-catalogue';
-import { stringify } from 'csv-stringify/sync';
+import { toCsv } from '../../platform/csv';
 
 const batchSize = 500;
 const examplesShown = 3;
@@ -36,9 +36,11 @@ const columns: (keyof AuditIssue)[] = [
 ];
 
 export function* asCsv({ issues }: AuditResult) {
-  yield stringify([columns]);
-  for (const { batch } of batches(issues))
-    yield stringify(batch, { columns, escape_formulas: true });
+  yield toCsv([columns]);
+  for (const { batch } of batches(issues)) {
+    const rows = batch.map((issue) => columns.map((column) => issue[column]));
+    yield toCsv(rows, { isFirstPart: false });
+  }
 }
 
 /** A crawled page must not be able to send commands to the terminal. */

@@ -45,7 +45,7 @@ export async function runAudit(url: string, { json, csv, ...options }: Flags): P
   }
   // The user chose this site, so it may be private. Nothing that it links or redirects to may be.
   const dispatcher = guardedDispatcher({ allowedOrigins: originsOfSite(address.url) });
-  console.error(`Auditing ${address.url}`);
+  console.error(`Auditing ${url.trim()}`);
   const result = await auditSite({
     ...options,
     url,
