@@ -1,12 +1,16 @@
 import { defineEvent, defineJob } from '../../platform/jobs';
 
-interface Crawl {
+export interface CrawlRef {
   workspaceId: string;
   siteId: string;
   crawlId: string;
 }
 
-/** An audit's result is stored. The reopened issues had been fixed, and are back. */
-export const crawlStored = defineEvent<Crawl & { reopenedIssueIds: string[] }>('crawl-stored');
+/** An audit's result is stored. The reopened issues had been fixed or retired, and are back. */
+export const crawlStored = defineEvent<CrawlRef & { reopenedIssueIds: string[] }>('crawl-stored');
 
-export const crawlJob = defineJob<Crawl>('crawl-site', { concurrency: 2, retries: 2 });
+export const crawlJob = defineJob<CrawlRef>('crawl-site', {
+  concurrency: 4,
+  retries: 2,
+  timeoutSeconds: 12 * 3600,
+});

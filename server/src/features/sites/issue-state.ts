@@ -46,5 +46,8 @@ export const setIssueState = (
 
 /** Keeps a value that a user wrote. Later crawls leave it as it is. */
 export async function setProposedValue(tx: Tx, issueIds: string[], proposedValue: string) {
-  await tx.update(issues).set({ proposedValue, edited: true }).where(anyOf(issues.id, issueIds));
+  const which = anyOf(issues.id, issueIds);
+  const [issue] = await tx.select({ siteId: issues.siteId }).from(issues).where(which).limit(1);
+  if (issue) await lockSite(tx, issue.siteId);
+  await tx.update(issues).set({ proposedValue, edited: true }).where(which);
 }

@@ -93,10 +93,6 @@ export const crawls = pgTable(
     /** Why it failed, or why it stopped short of the whole site. */
     message: text(),
     healthScore: integer(),
-    newIssues: count(),
-    reopenedIssues: count(),
-    fixedIssues: count(),
-    retiredIssues: count(),
   },
   (table) => [
     uniqueIndex('crawl_lock').on(table.siteId).where(crawlIsRunning),
