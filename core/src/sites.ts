@@ -14,9 +14,8 @@ export type CrawlState = (typeof crawlStates)[number];
 export const isRunning = (state: CrawlState | undefined) =>
   state === 'queued' || state === 'crawling';
 
-/** One site goes by several addresses: with and without `https`, `www` and a last slash. */
-export const siteLabel = (url: string) =>
-  url.replace(/^https?:\/\/(www\.)?/, '').replace(/\/$/, '');
+/** An audit covers a whole host, with or without `www`, so that is what names a site. */
+export const siteLabel = (url: string) => url.replace(/^https?:\/\/(www\.)?|[/?#].*/g, '');
 
 /** Lists of a site's issues. The last four are what changed since the audit before the latest. */
 export const issueViews = [

@@ -18,7 +18,7 @@ export interface CrawlOrder extends Pick<
   allowedOrigins: string[];
 }
 
-export interface CrawlSummary extends Omit<AuditResult, 'pages' | 'issues' | 'pagesCrawled'> {
+export interface CrawlSummary extends Omit<AuditResult, 'pages' | 'issues'> {
   pages: Pick<AuditedPage, 'url' | 'state'>[];
 }
 

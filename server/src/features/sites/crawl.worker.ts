@@ -16,12 +16,9 @@ const result = await auditSite({
   onProgress: (progress) => send({ kind: 'progress', progress }),
 });
 
-const pages = result.pages.map(({ url, state }) => ({ url, state }));
-const { siteUrl, outcome, message, cms, healthScore, unchecked } = result;
-send({
-  kind: 'summary',
-  summary: { siteUrl, outcome, message, cms, healthScore, unchecked, pages },
-});
+const { issues: _issues, pages, ...rest } = result;
+const summary = { ...rest, pages: pages.map(({ url, state }) => ({ url, state })) };
+send({ kind: 'summary', summary });
 
 // One batch at a time, so that the API's thread never holds or unpacks the whole result.
 for (const batch of batchesOf(siteId, result)) {

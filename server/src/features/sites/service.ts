@@ -69,10 +69,8 @@ export const getSite = ({ db }: Deps, actor: Actor, siteId: string) =>
 
 export async function addSite(deps: Deps, actor: Actor, input: NewSite) {
   const reached = await reachSite(input.url, { dispatcher: deps.dispatcher });
-  if (!reached.ok) {
-    const message = `Site unreachable. ${reached.message}`;
-    throw new AppError('site_unreachable', message, { url: message });
-  }
+  if (!reached.ok)
+    throw new AppError('site_unreachable', reached.message, { url: reached.message });
   const label = siteLabel(reached.url);
 
   return deps.db.tenant(actor, async (tx) => {
@@ -88,7 +86,7 @@ export async function addSite(deps: Deps, actor: Actor, input: NewSite) {
         weekly: true,
         createdAt: deps.clock.now(),
       })
-      .onConflictDoUpdate({ target: [sites.workspaceId, sites.label], set: { url: reached.url } })
+      .onConflictDoUpdate({ target: [sites.workspaceId, sites.label], set: { label } })
       .returning();
     if ((await tx.$count(sites)) > MAX_SITES) {
       throw new AppError('too_large', `A workspace can have at most ${MAX_SITES} websites.`);

@@ -1,4 +1,3 @@
-import { siteLabel } from '@local-seo/core/sites';
 import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
@@ -82,18 +81,10 @@ export async function storeMissedPages(tx: Tx, crawl: Reconciling) {
 /** Publishes the new counts and score, and frees the crawl lock. */
 export async function finishCrawl(deps: Deps, tx: Tx, crawl: CrawlRef, summary: CrawlSummary) {
   const { siteId, crawlId } = crawl;
-  const { siteUrl, cms, message } = summary;
+  const { cms, message } = summary;
   const finishedAt = deps.clock.now();
   const { healthScore, pagesCrawled } = await retallySite(tx, siteId);
-  await tx
-    .update(sites)
-    .set({
-      lastCrawlAt: finishedAt,
-      cmsType: cms,
-      // It follows a move to https or www, but a redirect elsewhere does not make it another site.
-      url: sql`case when ${sites.label} = ${siteLabel(siteUrl)} then ${siteUrl} else ${sites.url} end`,
-    })
-    .where(eq(sites.id, siteId));
+  await tx.update(sites).set({ lastCrawlAt: finishedAt, cmsType: cms }).where(eq(sites.id, siteId));
   await tx
     .update(crawls)
     .set({ state: 'done', finishedAt, healthScore, pagesCrawled, message })

@@ -1,4 +1,4 @@
-import { healthScore } from '@local-seo/core/health';
+import { pagePenalty, scoreOfPenalties } from '@local-seo/core/health';
 import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { anyOf } from '../../platform/database/columns';
@@ -16,16 +16,6 @@ const tallied = {
 };
 
 type Tallied = Pick<typeof issues.$inferSelect, keyof typeof tallied>;
-
-const pagePenalty = (open: Tallied[]) =>
-  (100 -
-    healthScore(
-      open.map((issue) => ({ ...issue, pageUrl: '' })),
-      1,
-    )!) /
-  10;
-const scoreOfPenalties = (penalties: number, crawled: number) =>
-  crawled === 0 ? null : Math.round(100 - (10 * penalties) / crawled);
 
 /** A page's part of its site's counts and score. */
 export function tallyPage(pageIssues: Tallied[]) {
