@@ -367,11 +367,7 @@ CREATE TABLE "crawls" (
 	"addresses_done" integer DEFAULT 0 NOT NULL,
 	"addresses_known" integer DEFAULT 0 NOT NULL,
 	"message" text,
-	"health_score" integer,
-	"new_issues" integer DEFAULT 0 NOT NULL,
-	"reopened_issues" integer DEFAULT 0 NOT NULL,
-	"fixed_issues" integer DEFAULT 0 NOT NULL,
-	"retired_issues" integer DEFAULT 0 NOT NULL
+	"health_score" integer
 );
 --> statement-breakpoint
 ALTER TABLE "crawls" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
