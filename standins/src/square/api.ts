@@ -82,6 +82,10 @@ export function createApi(seller: Seller, till: Till, now: () => Date, origin: (
       await next();
       if (behaviour.losesReplies && http.req.method !== 'GET') broken(500);
     })
+    .get('/locations/:id', (http) => {
+      const location = { id: LOCATION_ID, status: 'ACTIVE', currency: 'USD' };
+      return http.json({ location: byId([location], http.req.param('id')) });
+    })
     .post('/online-checkout/payment-links', async (http) => {
       const request = await read(http, linkRequest);
       const { location_id, reference_id, line_items } = request.order;

@@ -5,6 +5,10 @@ const ref = z.string().min(1);
 const money = z.object({ amount: z.bigint().transform(Number), currency: z.string() });
 const webAddress = z.url({ protocol: /^https?$/ });
 
+export const locationReply = z
+  .object({ location: z.object({ status: z.string(), currency: z.string() }) })
+  .transform(({ location }) => location);
+
 export const linkReply = z
   .object({ paymentLink: z.object({ id: ref, orderId: ref, url: webAddress }) })
   .transform(({ paymentLink: { id, orderId, url } }) => ({ linkRef: id, orderRef: orderId, url }));

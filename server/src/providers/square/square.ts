@@ -6,7 +6,14 @@ import type { SquareClient } from 'square';
 import { z } from 'zod';
 
 import { originSetting, readOptionalSettings, type Env } from '../../platform/settings';
-import { linkReply, orderReply, paymentReply, refundReply, webhookBody } from './replies';
+import {
+  linkReply,
+  locationReply,
+  orderReply,
+  paymentReply,
+  refundReply,
+  webhookBody,
+} from './replies';
 
 const DEADLINE_MS = 15_000;
 
@@ -22,6 +29,12 @@ const shape = {
   SQUARE_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
   SQUARE_CURRENCY: z.string().toUpperCase().pipe(z.enum(currencies)).default('USD'),
   SQUARE_BASE_URL: originSetting.optional(),
+};
+
+const advice: Record<number, string> = {
+  401: 'Square refused SQUARE_ACCESS_TOKEN. Check it, and SQUARE_ENVIRONMENT.',
+  403: 'SQUARE_ACCESS_TOKEN may not read the location in SQUARE_LOCATION_ID.',
+  404: 'SQUARE_LOCATION_ID is not a location of this Square account.',
 };
 
 /** Holds only Square's status and code: the SDK's own errors quote the whole reply. */
@@ -86,6 +99,18 @@ export function createSquare(env: Env) {
     locationId,
     currency: settings.SQUARE_CURRENCY,
 
+    /** For `doctor`: reads the location, which changes nothing. */
+    async check() {
+      const { status, currency } = await call(locationReply, (client, by) =>
+        client.locations.get({ locationId }, by),
+      ).catch((error: SquareFailure) => {
+        throw new Error(advice[error.httpStatus ?? 0] ?? error.message);
+      });
+      if (status !== 'ACTIVE') throw new Error('SQUARE_LOCATION_ID names an inactive location.');
+      if (currency === settings.SQUARE_CURRENCY) return;
+      throw new Error(`The Square location takes ${currency}: set SQUARE_CURRENCY to that.`);
+    },
+
     createLink({ key, name, quantity, unitCents, currency, returnUrl }: LinkRequest) {
       const basePriceMoney = { amount: BigInt(unitCents), currency };
       const lineItems = [{ name, quantity: String(quantity), basePriceMoney }];
@@ -137,5 +162,3 @@ export function createSquare(env: Env) {
     },
   };
 }
-
-export type Square = NonNullable<ReturnType<typeof createSquare>>;
