@@ -13,6 +13,7 @@ export interface FixTarget {
  * - `applying`: being written, or written and not yet seen on the public page.
  * - `awaitingPublish`: saved in a CMS that shows nothing until the page is published.
  * - `needsConfirmation`: the live value is no longer the one that the audit saw.
+ * - `reopened`: it was verified, but a later audit found its issue again.
  */
 export const fixStates = [
   'awaitingPayment',
@@ -20,6 +21,7 @@ export const fixStates = [
   'awaitingPublish',
   'needsConfirmation',
   'fixed',
+  'reopened',
   'failed',
   'undoing',
   'undone',
@@ -40,13 +42,27 @@ const maxLengths: Record<FixKind, number> = {
 /** As a browser reads a title: on one line, with single spaces. */
 export const tidyValue = (value: string) => value.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
+function isAddress(value: string) {
+  try {
+    return /^https?:\/\/[^\s/?#@]+([/?][^\s#]*)?$/i.test(value) && new URL(value).href !== '';
+  } catch {
+    return false;
+  }
+}
+
 /** Why a value cannot be published, or null. The form and the server both ask. */
 export function valueProblem(kind: FixKind, typed: string): string | null {
   const value = tidyValue(typed);
   if (value === '') return 'Write a value, or leave this one out.';
   if (value.length > maxLengths[kind]) return `Use at most ${maxLengths[kind]} characters.`;
-  if (kind === 'canonical' && !/^https?:\/\/[^\s/?#@]+([/?][^\s#]*)?$/i.test(value)) {
+  if (kind === 'canonical' && !isAddress(value)) {
     return 'Use a full address that starts with https://, without spaces or #.';
   }
   return null;
+}
+
+/** A valid value as the public page will show it. */
+export function publishedValue(kind: FixKind, typed: string) {
+  const value = tidyValue(typed);
+  return kind === 'canonical' ? new URL(value).href : value;
 }

@@ -4,6 +4,7 @@ import { fixKinds, fixStates, MAX_FIXES_AT_ONCE } from '../fixes';
 import { cmsConnectionSchema } from './cms';
 import { idSchema, instantSchema } from './common';
 import { defineApi } from './endpoint';
+import { platformSchema } from './orders';
 
 const target = {
   issueId: idSchema,
@@ -42,10 +43,11 @@ const fixSchema = z.object({
   liveValue: z.string().nullable(),
   /** Why the fix or its undo failed, or what it is waiting for. */
   problem: z.string().nullable(),
-  /** It was verified, but a later audit found the issue again. */
-  isLost: z.boolean(),
   mayPublish: z.boolean(),
+  /** Undoing it publishes its page again. */
+  undoPublishes: z.boolean(),
   canUndo: z.boolean(),
+  canDrop: z.boolean(),
   createdAt: instantSchema,
   verifiedAt: instantSchema.nullable(),
   undoneAt: instantSchema.nullable(),
@@ -66,7 +68,8 @@ export const fixesApi = defineApi({
     response: previewSchema,
   },
   'POST /sites/{siteId}/fixes': {
-    summary: 'Start fixes. Without a paid order they wait for one',
+    summary:
+      'Start fixes. Unless an order covers the site, they wait for the returned one to be paid',
     access: 'manager',
     perMinute: 60,
     maxBodyBytes: 4 * 1024 * 1024,
@@ -78,8 +81,9 @@ export const fixesApi = defineApi({
         .max(MAX_FIXES_AT_ONCE, `Fix at most ${MAX_FIXES_AT_ONCE} at a time.`),
       /** Consent to publish each page concerned, where the CMS needs that. */
       publish: z.boolean().default(false),
+      platform: platformSchema.default('web'),
     }),
-    response: z.object({ needsPayment: z.boolean() }),
+    response: z.object({ orderId: idSchema.nullable() }),
   },
   'GET /sites/{siteId}/fixes': {
     summary: 'A site’s fixes and their receipts, newest first',

@@ -1,0 +1,74 @@
+import type { FixState } from '@local-seo/core/fixes';
+import type { IssueState } from '@local-seo/core/sites';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+
+import type { Deps } from '../../deps';
+import type { Tx } from '../../platform/database/database';
+import { setIssueState } from '../sites/issue-state';
+import { lockSite } from '../sites/tally';
+import { runFixesJob } from './events';
+import { fixes, type FixRow } from './schema';
+
+/** While a fix is being undone, its issues stay as they are. */
+const issueStates: Record<FixState, IssueState | null> = {
+  awaitingPayment: 'open',
+  applying: 'fixing',
+  awaitingPublish: 'fixing',
+  needsConfirmation: 'open',
+  fixed: 'fixed',
+  reopened: 'open',
+  failed: 'failed',
+  undoing: null,
+  undone: 'open',
+};
+
+export type FixChange = Omit<PgUpdateSetSource<typeof fixes>, 'state'> & { state: FixState };
+
+/** The only way that a fix changes state. Its issues, the counts and the score follow at once. */
+export async function moveFixes(
+  { clock }: Deps,
+  tx: Tx,
+  siteId: string,
+  which: SQL | undefined,
+  change: FixChange,
+) {
+  await lockSite(tx, siteId);
+  const moved = await tx
+    .update(fixes)
+    .set({ dueAt: null, problem: null, ...change })
+    .where(and(eq(fixes.siteId, siteId), which))
+    .returning();
+  const issueState = issueStates[change.state];
+  if (moved.length > 0 && issueState) {
+    const issueIds = moved.flatMap((fix) => fix.issueIds);
+    await setIssueState(tx, siteId, issueIds, issueState, clock.now());
+  }
+  return moved;
+}
+
+/** Sets fixes going, from their first step unless `change` names another. */
+export async function launchFixes(
+  deps: Deps,
+  tx: Tx,
+  siteId: string,
+  which: SQL | undefined,
+  change: FixChange,
+) {
+  const now = deps.clock.now();
+  const fresh = { dueAt: now, roundStartedAt: now, attempts: 0, round: sql`round + 1` };
+  const moved = await moveFixes(deps, tx, siteId, which, { step: 'write', ...fresh, ...change });
+  const workspaceId = moved[0]?.workspaceId;
+  if (workspaceId) await deps.queue.enqueue(tx, runFixesJob, { workspaceId, siteId });
+  return moved;
+}
+
+/** Matches the fix only if nobody has moved it since it was read. */
+export const unchanged = ({ id, state, round }: FixRow) =>
+  and(eq(fixes.id, id), eq(fixes.state, state), eq(fixes.round, round));
+
+export const canUndo = ({ isWritten, state }: FixRow) =>
+  isWritten && ['fixed', 'reopened', 'failed', 'awaitingPublish'].includes(state);
+
+export const canDrop = ({ isWritten, state }: FixRow) =>
+  state === 'needsConfirmation' || (!isWritten && ['awaitingPayment', 'failed'].includes(state));
