@@ -102,6 +102,50 @@ CREATE TABLE "connections" (
 );
 --> statement-breakpoint
 ALTER TABLE "connections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "cms_connections" (
+	"site_id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"endpoint" text NOT NULL,
+	"settings_sealed" text NOT NULL,
+	"status" text NOT NULL,
+	"problem" text,
+	"abilities" jsonb,
+	"tested_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "cms_connections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "fixes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"issue_ids" uuid[] NOT NULL,
+	"kind" text NOT NULL,
+	"page_url" text NOT NULL,
+	"image_url" text,
+	"target_key" text NOT NULL,
+	"before" text,
+	"after" text NOT NULL,
+	"live_value" text,
+	"state" text NOT NULL,
+	"problem" text,
+	"may_publish" boolean NOT NULL,
+	"step" text NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"round" integer DEFAULT 1 NOT NULL,
+	"round_started_at" timestamp (3) with time zone NOT NULL,
+	"started_in" text,
+	"restore_value" text,
+	"is_written" boolean DEFAULT false NOT NULL,
+	"order_id" uuid,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"verified_at" timestamp (3) with time zone,
+	"undone_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "fixes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "google_profiles" (
 	"connection_id" uuid NOT NULL,
 	"google_name" text NOT NULL,
@@ -521,6 +565,11 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "connections" ADD CONSTRAINT "connections_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_connected_by_users_id_fk" FOREIGN KEY ("connected_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_replies_allowed_by_users_id_fk" FOREIGN KEY ("replies_allowed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cms_connections" ADD CONSTRAINT "cms_connections_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cms_connections" ADD CONSTRAINT "cms_connections_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fixes" ADD CONSTRAINT "fixes_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fixes" ADD CONSTRAINT "fixes_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fixes" ADD CONSTRAINT "fixes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "google_profiles" ADD CONSTRAINT "google_profiles_connection_id_connections_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."connections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "google_profiles" ADD CONSTRAINT "google_profiles_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_locations" ADD CONSTRAINT "group_locations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -583,6 +632,9 @@ CREATE INDEX "push_tickets_token_index" ON "push_tickets" USING btree ("token");
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "connections_google_sub_index" ON "connections" USING btree ("google_sub");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_fix_at_a_time" ON "fixes" USING btree ("site_id","target_key") WHERE state not in ('fixed', 'reopened', 'undone');--> statement-breakpoint
+CREATE INDEX "fixes_site_id_created_at_id_index" ON "fixes" USING btree ("site_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "fixes_due_at_index" ON "fixes" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "google_profiles_workspace_id_google_name_index" ON "google_profiles" USING btree ("workspace_id","google_name");--> statement-breakpoint
 CREATE INDEX "group_locations_location_id_index" ON "group_locations" USING btree ("location_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "groups_name" ON "groups" USING btree ("workspace_id",lower("name"));--> statement-breakpoint
@@ -623,6 +675,8 @@ CREATE POLICY "tenant" ON "alert_settings" AS PERMISSIVE FOR ALL TO "local_seo_t
 CREATE POLICY "tenant" ON "alerts" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "api_tokens" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "tenant" ON "connections" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "tenant" ON "cms_connections" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
+CREATE POLICY "tenant" ON "fixes" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
 CREATE POLICY "tenant" ON "google_profiles" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and (select nullif(current_setting('app.locations', true), '') is null));--> statement-breakpoint
 CREATE POLICY "tenant" ON "group_locations" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or group_id in (select unnest(nullif(current_setting('app.groups', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "groups" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or id in (select unnest(nullif(current_setting('app.groups', true), '')::uuid[]))));--> statement-breakpoint
