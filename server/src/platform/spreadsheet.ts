@@ -27,6 +27,8 @@ export interface TableRow<Key extends string> {
   row: number;
   /** Trimmed. A column that the table lacks is absent; an empty cell is `''`. */
   cells: Partial<Record<Key, string>>;
+  /** In a list without a header, the whole row: its cells joined by commas. */
+  bare?: string;
 }
 
 /** For comparing what people type in headings and in cells with a fixed set of values. */
@@ -122,9 +124,13 @@ export async function readTable<Key extends string>(
     );
   }
   const places = table.header.flatMap((key, index) => (key ? [{ key, index }] : []));
-  return grid.flatMap((line, index) => {
+  return grid.flatMap((line, index): TableRow<Key>[] => {
     const cells: TableRow<Key>['cells'] = {};
     for (const place of places) cells[place.key] = clean(line[place.index]);
+    if (!best) {
+      const bare = line.map(clean).filter(Boolean).join(', ');
+      return bare ? [{ row: index + 1, cells, bare }] : [];
+    }
     const isData = index > table.at && Object.values(cells).some(Boolean);
     return isData ? [{ row: index + 1, cells }] : [];
   });
