@@ -146,6 +146,75 @@ CREATE TABLE "fixes" (
 );
 --> statement-breakpoint
 ALTER TABLE "fixes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "growth_batches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"product" text NOT NULL,
+	"location_id" uuid,
+	"site_id" uuid,
+	"name" text NOT NULL,
+	"details" jsonb,
+	"country" text,
+	"plan" jsonb,
+	"first_number" integer NOT NULL,
+	"counts" jsonb NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "growth_batches" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "directories" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "directories_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"domain" text NOT NULL,
+	"countries" text[] NOT NULL,
+	"category" text NOT NULL,
+	"is_offered" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "directories_domain_unique" UNIQUE("domain")
+);
+--> statement-breakpoint
+CREATE TABLE "domain_ratings" (
+	"site_id" uuid NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"provider" text NOT NULL,
+	"day" date NOT NULL,
+	"rating" double precision NOT NULL,
+	CONSTRAINT "domain_ratings_site_id_provider_day_pk" PRIMARY KEY("site_id","provider","day")
+);
+--> statement-breakpoint
+ALTER TABLE "domain_ratings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "growth_lines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"batch_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"state" text NOT NULL,
+	"title" text NOT NULL,
+	"url" text,
+	"delivered_on" date,
+	"note" text,
+	"reply" text,
+	"due_at" timestamp (3) with time zone,
+	"checked_at" timestamp (3) with time zone,
+	"result" text,
+	"reason" text,
+	"misses" integer DEFAULT 0 NOT NULL,
+	"attested_at" timestamp (3) with time zone,
+	"domain" text,
+	"findings" jsonb,
+	"target_url" text,
+	"anchor" text,
+	"rel" jsonb,
+	"rating" double precision,
+	"provider" text,
+	"rated_on" date,
+	"kind" text,
+	"brief" text,
+	"draft" text,
+	"revision" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "growth_lines_orderId_number_unique" UNIQUE("order_id","number")
+);
+--> statement-breakpoint
+ALTER TABLE "growth_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "google_profiles" (
 	"connection_id" uuid NOT NULL,
 	"google_name" text NOT NULL,
@@ -570,6 +639,13 @@ ALTER TABLE "cms_connections" ADD CONSTRAINT "cms_connections_workspace_id_works
 ALTER TABLE "fixes" ADD CONSTRAINT "fixes_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fixes" ADD CONSTRAINT "fixes_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fixes" ADD CONSTRAINT "fixes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "growth_batches" ADD CONSTRAINT "growth_batches_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "growth_batches" ADD CONSTRAINT "growth_batches_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "growth_batches" ADD CONSTRAINT "growth_batches_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "growth_batches" ADD CONSTRAINT "growth_batches_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "domain_ratings" ADD CONSTRAINT "domain_ratings_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "domain_ratings" ADD CONSTRAINT "domain_ratings_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "growth_lines" ADD CONSTRAINT "growth_lines_batch_id_growth_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."growth_batches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "google_profiles" ADD CONSTRAINT "google_profiles_connection_id_connections_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."connections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "google_profiles" ADD CONSTRAINT "google_profiles_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_locations" ADD CONSTRAINT "group_locations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -635,6 +711,12 @@ CREATE INDEX "connections_google_sub_index" ON "connections" USING btree ("googl
 CREATE UNIQUE INDEX "one_fix_at_a_time" ON "fixes" USING btree ("site_id","target_key") WHERE state not in ('fixed', 'reopened', 'undone');--> statement-breakpoint
 CREATE INDEX "fixes_site_id_created_at_id_index" ON "fixes" USING btree ("site_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "fixes_due_at_index" ON "fixes" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "growth_batches_workspace_id_index" ON "growth_batches" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "growth_batches_order_id_index" ON "growth_batches" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "growth_batches_location_id_index" ON "growth_batches" USING btree ("location_id");--> statement-breakpoint
+CREATE INDEX "growth_batches_site_id_index" ON "growth_batches" USING btree ("site_id");--> statement-breakpoint
+CREATE INDEX "growth_lines_batch_id_index" ON "growth_lines" USING btree ("batch_id");--> statement-breakpoint
+CREATE INDEX "growth_lines_due_at_index" ON "growth_lines" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "google_profiles_workspace_id_google_name_index" ON "google_profiles" USING btree ("workspace_id","google_name");--> statement-breakpoint
 CREATE INDEX "group_locations_location_id_index" ON "group_locations" USING btree ("location_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "groups_name" ON "groups" USING btree ("workspace_id",lower("name"));--> statement-breakpoint
@@ -677,6 +759,9 @@ CREATE POLICY "tenant" ON "api_tokens" AS PERMISSIVE FOR ALL TO "local_seo_tenan
 CREATE POLICY "tenant" ON "connections" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "tenant" ON "cms_connections" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
 CREATE POLICY "tenant" ON "fixes" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
+CREATE POLICY "tenant" ON "growth_batches" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and (((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))) or ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "domain_ratings" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
+CREATE POLICY "tenant" ON "growth_lines" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (exists (select from growth_batches where growth_batches.id = batch_id));--> statement-breakpoint
 CREATE POLICY "tenant" ON "google_profiles" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and (select nullif(current_setting('app.locations', true), '') is null));--> statement-breakpoint
 CREATE POLICY "tenant" ON "group_locations" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or group_id in (select unnest(nullif(current_setting('app.groups', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "groups" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or id in (select unnest(nullif(current_setting('app.groups', true), '')::uuid[]))));--> statement-breakpoint
