@@ -37,6 +37,15 @@ export const orderStateNames: Record<OrderState, string> = {
   refunded: 'Refunded',
 };
 
+export const orderStateTones = {
+  pending: 'warning',
+  paid: 'accent',
+  inProgress: 'accent',
+  complete: 'positive',
+  failed: 'negative',
+  refunded: 'muted',
+} as const;
+
 const nextStates: Record<OrderState, OrderState[]> = {
   pending: ['paid', 'failed'],
   // The buyer tries again, or a payment arrives late.
@@ -50,7 +59,7 @@ const nextStates: Record<OrderState, OrderState[]> = {
 
 export const canMove = (from: OrderState, to: OrderState) => nextStates[from].includes(to);
 
-export const paidStates: OrderState[] = ['paid', 'inProgress', 'complete'];
+const paidStates: OrderState[] = ['paid', 'inProgress', 'complete'];
 
 export const CHECKOUT_MINUTES = 30;
 /** After this, what was checked before the order was made is too old to pay for. */
