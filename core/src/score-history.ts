@@ -1,17 +1,18 @@
 import { addDays, daysBetween, mondayOf, type Day } from './days';
 import { sumRange, type MetricDays } from './metric-days';
-import { RECENT_WEEKS, REFERENCE_WEEKS, scoreWeek, type Week } from './score';
+import { RECENT_WEEKS, REFERENCE_WEEKS, scoreWeek, type Replies, type Week } from './score';
 
 export const TREND_WEEKS = 12;
 /** All the weeks that the trend's oldest point and its successors look back on. */
 export const WEEKS_NEEDED = TREND_WEEKS + REFERENCE_WEEKS - 1;
 
-/** How many reviews were written in one week and answered in another. Weeks are their Mondays. */
-export interface ReviewWeek {
-  week: Day;
-  repliedWeek: Day | null;
-  count: number;
+/** A location's reviews, week by week from a Monday. */
+interface ReviewWeeks {
+  from: Day;
+  weeks: readonly (Replies & { newReviews: number })[];
 }
+
+const NO_REVIEWS = { newReviews: 0, received: 0, answered: 0 };
 
 /** The Monday of the newest week that is fully settled. */
 export const lastSettledWeek = (settledDay: Day) => mondayOf(addDays(settledDay, -6));
@@ -26,7 +27,7 @@ export const firstScoreDue = (firstViewDay: Day) =>
 /** A location's weekly scores, oldest first and at most twelve, ending on `lastSettledWeek`. */
 export function scoreHistory(
   history: { days: MetricDays; settledDay: Day; firstViewDay: Day | null },
-  reviewWeeks: readonly ReviewWeek[],
+  reviews: ReviewWeeks,
 ) {
   if (!history.firstViewDay) return [];
   const last = lastSettledWeek(history.settledDay);
@@ -35,14 +36,7 @@ export function scoreHistory(
     daysBetween(firstFullWeek(history.firstViewDay), last) / 7 + 1,
   );
   const first = addDays(last, (1 - length) * 7);
-  const indexOf = (week: Day) => daysBetween(first, week) / 7;
-  const reviews = reviewWeeks.map(({ week, repliedWeek, count }) => ({
-    written: indexOf(week),
-    replied: repliedWeek === null ? Infinity : indexOf(repliedWeek),
-    count,
-  }));
-  const countReviews = (matches: (review: (typeof reviews)[number]) => boolean) =>
-    reviews.reduce((sum, review) => (matches(review) ? sum + review.count : sum), 0);
+  const offset = daysBetween(reviews.from, first) / 7;
 
   const weeks: Week[] = [];
   const scores = [];
@@ -50,14 +44,9 @@ export function scoreHistory(
     const from = addDays(first, index * 7);
     const totals = sumRange(history.days, { from, to: addDays(from, 6) });
     if (!totals) continue;
-    weeks.push({ ...totals, newReviews: countReviews(({ written }) => written === index) });
-    if (index < length - TREND_WEEKS) continue;
-    const isRecent = (written: number) =>
-      written <= index && written >= Math.max(0, index - REFERENCE_WEEKS + 1);
-    const score = scoreWeek(weeks, {
-      reviews: countReviews(({ written }) => isRecent(written)),
-      answered: countReviews(({ written, replied }) => isRecent(written) && replied <= index),
-    });
+    const reviewed = reviews.weeks[offset + index] ?? NO_REVIEWS;
+    weeks.push({ ...totals, newReviews: reviewed.newReviews });
+    const score = index >= length - TREND_WEEKS && scoreWeek(weeks, reviewed);
     if (score) scores.push(score);
   }
   return scores;

@@ -2,6 +2,9 @@ export const signals = ['discovery', 'engagement', 'conversion'] as const;
 export type Signal = (typeof signals)[number];
 export type SignalScores = Record<Signal, number>;
 
+/** In percent. */
+export const signalWeights: SignalScores = { discovery: 40, engagement: 30, conversion: 30 };
+
 export const signalInputs = {
   discovery: ['searchViews', 'mapViews'],
   engagement: ['websiteClicks', 'newReviews', 'replyRate'],
@@ -26,7 +29,7 @@ export type Week = Record<Count, number>;
 
 /** The reviews of the reference weeks, and how many were answered by the last one's end. */
 export interface Replies {
-  reviews: number;
+  received: number;
   answered: number;
 }
 
@@ -54,8 +57,8 @@ export const bySignal = <T>(valueOf: (signal: Signal) => T): Record<Signal, T> =
   conversion: valueOf('conversion'),
 });
 
-export const totalOf = ({ discovery, engagement, conversion }: SignalScores) =>
-  Math.round((4 * discovery + 3 * engagement + 3 * conversion) / 10);
+export const totalOf = (scores: SignalScores) =>
+  Math.round(sum(signals.map((signal) => signalWeights[signal] * scores[signal])) / 100);
 
 /** A group's signals are the rounded means over its scored locations. */
 export const meanSignals = (locations: readonly SignalScores[]) =>
@@ -69,7 +72,7 @@ function againstStrongWeeks(weekly: number[], canJudge: (reference: number) => b
   return { value, reference, score };
 }
 
-function scoreInputs(weeks: readonly Week[], { reviews, answered }: Replies) {
+function scoreInputs(weeks: readonly Week[], { received, answered }: Replies) {
   const count = (input: Count) =>
     againstStrongWeeks(
       weeks.map((week) => week[input]),
@@ -88,8 +91,8 @@ function scoreInputs(weeks: readonly Week[], { reviews, answered }: Replies) {
     newReviews: count('newReviews'),
     replyRate: {
       value: answered,
-      reference: reviews,
-      score: reviews < LEAST_REVIEWS ? null : (100 * answered) / reviews,
+      reference: received,
+      score: received < LEAST_REVIEWS ? null : (100 * answered) / received,
     },
     calls,
     directions,

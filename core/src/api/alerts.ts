@@ -49,6 +49,14 @@ const settingsSchema = z.object({
 });
 export type AlertSettings = z.output<typeof settingsSchema>;
 
+/** The threshold as it is typed, with or without its sign. */
+export const thresholdFormSchema = z.object({
+  swingThresholdPct: z
+    .string()
+    .transform((text) => Number(text.replace(/%\s*$/, '')))
+    .pipe(settingsSchema.shape.swingThresholdPct),
+});
+
 /** The `data` of a push. A summary of several alerts has the kind `summary` and no `alertId`. */
 export interface PushData {
   kind: Alert['kind'] | 'summary';

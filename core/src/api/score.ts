@@ -21,6 +21,7 @@ const inputSchema = z.object({
 });
 
 const scoreSchema = z.object({
+  today: daySchema,
   /** Null while no selected location has a score. */
   current: scoresSchema
     .extend({
@@ -45,6 +46,7 @@ const scoreSchema = z.object({
   ),
 });
 export type Score = z.output<typeof scoreSchema>;
+export type CurrentScore = NonNullable<Score['current']>;
 
 export const scoreApi = defineApi({
   'GET /score': {

@@ -1,1 +1,6 @@
-export const alertsScreens = {};
+import { screen } from '../../navigation/feature';
+
+export const alertsScreens = {
+  Alerts: screen<{ kind?: string; unread?: string }>({ path: 'alerts', title: 'Alerts' }),
+  Alert: screen<{ alertId: string }>({ path: 'alerts/:alertId', title: 'Alert' }),
+};

@@ -1,1 +1,5 @@
-export const scoreScreens = {};
+import { screen } from '../../navigation/feature';
+
+export const scoreScreens = {
+  Score: screen({ path: 'score', title: 'Score', tab: 'Score' }),
+};

@@ -1,7 +1,7 @@
 import { ALERT_DAYS, type AlertKind } from '@local-seo/core/alerts';
 import type { Alert } from '@local-seo/core/api/alerts';
 import { found } from '@local-seo/core/errors';
-import { and, desc, eq, lt, ne, not } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, not, sql } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
 import type { Actor } from '../../platform/actor';
@@ -12,8 +12,11 @@ import { alerts } from './schema';
 const PAGE_SIZE = 50;
 
 const isUnread = not(alerts.read);
+/** An archived location has no screens to open, but its orders do. */
+const canBeOpened = sql`(${alerts.kind} = 'order' or not exists (
+  select from locations where id = alerts.location_id and archived_at is not null))`;
 const theirs = ({ userId }: Actor, kind?: AlertKind) =>
-  and(eq(alerts.userId, userId), kind && eq(alerts.kind, kind));
+  and(eq(alerts.userId, userId), canBeOpened, kind && eq(alerts.kind, kind));
 
 function toAlert(row: typeof alerts.$inferSelect): Alert {
   const { id, kind, title, body, target, swing, read, createdAt } = row;
