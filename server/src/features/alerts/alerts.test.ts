@@ -48,20 +48,10 @@ const isRegistered = async (token) =>
 
 /** Another user, who joins the owner's workspace and sees only `locationIds` if they are given. */
 async function join(owner, role, locationIds) {
-  const member = await onboard([]);
-  const ids = [owner.workspaceId, member.userId];
-  await t.query(
-    `insert into members (workspace_id, user_id, role, limited, joined_at) values ($1, $2, $3, $4, now())`,
-    [...ids, role, Boolean(locationIds)],
-  );
-  if (locationIds) {
-    const group = await owner.api('POST /groups', { body: { name: member.userId, locationIds } });
-    await t.query(
-      'insert into member_groups (workspace_id, user_id, group_id) values ($1, $2, $3)',
-      [...ids, group.id],
-    );
-  }
-  return { ...member, api: member.api.inWorkspace(owner.workspaceId) };
+  const group =
+    locationIds && (await owner.api('POST /groups', { body: { name: randomUUID(), locationIds } }));
+  const member = await t.join(owner.api, role, group ? [group.id] : null);
+  return { ...member, token: await register(member.api) };
 }
 
 describe('the inbox', () => {

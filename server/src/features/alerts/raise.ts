@@ -20,7 +20,7 @@ export interface NewAlert {
   title: string;
   body: string;
   target: AlertTarget;
-  /** Members who are limited to some groups get it only if they can see this location or site. */
+  /** Members who are limited to some groups get it only if they see this location, or the order. */
   locationId?: string | null;
   siteId?: string | null;
   /** The least role that gets it. */

@@ -4,7 +4,6 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
-  foreignKey,
   index,
   jsonb,
   pgTable,
@@ -12,21 +11,18 @@ import {
   text,
   unique,
   uuid,
-  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 
 import { id, instant } from '../../platform/database/columns';
-import { tenantPolicy, visibleLocation } from '../../platform/database/tenancy';
+import { tenantPolicy, unlimited, visibleLocation } from '../../platform/database/tenancy';
 import { sessions } from '../auth/schema';
 import { locations } from '../locations/schema';
-import { members, workspaceId } from '../workspaces/schema';
+import { memberKey, workspaceId } from '../workspaces/schema';
 
-const endsWithMembership = (name: string, table: Record<'workspaceId' | 'userId', AnyPgColumn>) =>
-  foreignKey({
-    name,
-    columns: [table.workspaceId, table.userId],
-    foreignColumns: [members.workspaceId, members.userId],
-  }).onDelete('cascade');
+/** An order's alert is seen by those who see the order, whatever it covers. */
+const visibleTarget = sql`case when target->>'type' = 'order'
+  then ${unlimited} or (target->>'orderId')::uuid in (select id from orders)
+  else ${visibleLocation('location_id')} end`;
 
 /** One member's copy of an alert. Each has their own thresholds, and reads in their own time. */
 export const alerts = pgTable(
@@ -44,7 +40,6 @@ export const alerts = pgTable(
     target: jsonb().$type<AlertTarget>().notNull(),
     swing: jsonb().$type<Alert['swing']>(),
     locationId: uuid().references(() => locations.id, { onDelete: 'cascade' }),
-    siteId: uuid(),
     read: boolean().notNull().default(false),
     createdAt: instant().notNull(),
     /** Null once it has been pushed, or given up on. */
@@ -57,8 +52,8 @@ export const alerts = pgTable(
     index()
       .on(table.pushDueAt)
       .where(sql`push_due_at is not null`),
-    endsWithMembership('alerts_member', table),
-    tenantPolicy(visibleLocation('location_id')),
+    memberKey('alerts_member', table),
+    tenantPolicy(visibleTarget),
   ],
 );
 
@@ -72,7 +67,7 @@ export const alertSettings = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.workspaceId, table.userId] }),
-    endsWithMembership('alert_settings_member', table),
+    memberKey('alert_settings_member', table),
     tenantPolicy(),
   ],
 );

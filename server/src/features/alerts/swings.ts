@@ -68,10 +68,8 @@ export async function raiseSwings(
       if (!isWanted || !mightSee(locationId)) continue;
 
       const last = latest.get(topic(userId, locationId, metric, isRise(swing)));
-      // When Google falls behind, a week can pass while the windows have hardly moved.
-      const isRepeat =
-        last &&
-        (addDays(last.raised, QUIET_DAYS) > today || addDays(last.to, QUIET_DAYS) > range.to);
+      // When Google falls behind, a week can pass without the windows moving.
+      const isRepeat = last && (addDays(last.raised, QUIET_DAYS) > today || last.to >= range.to);
       if (!isRepeat) {
         // The key allows one alert a day for a location and metric, whatever its direction.
         const key = `swing:${locationId}:${metric}:${today}`;

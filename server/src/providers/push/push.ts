@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { Expo } from 'expo-server-sdk';
 import { Agent } from 'undici';
 import { z } from 'zod';
@@ -45,6 +47,18 @@ export function createPush(env: Env) {
   const expo = new Expo({ httpAgent, accessToken: settings.EXPO_ACCESS_TOKEN });
 
   return {
+    /** Asks for a receipt that does not exist, which proves the address and the access token. */
+    async check() {
+      await expo.getPushNotificationReceiptsAsync([randomUUID()]).catch((cause: unknown) => {
+        const { code, message } = cause as Error & { code?: string };
+        throw new Error(
+          code === 'UNAUTHORIZED'
+            ? 'Expo refused the request. Set EXPO_ACCESS_TOKEN to a token of the app’s project.'
+            : `Expo’s push service did not answer at ${settings.EXPO_BASE_URL} (${message}).`,
+        );
+      });
+    },
+
     /** One ticket for each message, in order. A ticket without an error only means "queued". */
     async send(messages: PushMessage[]) {
       const shown = messages.map((message) => ({
