@@ -52,7 +52,6 @@ CREATE TABLE "alerts" (
 	"target" jsonb NOT NULL,
 	"swing" jsonb,
 	"location_id" uuid,
-	"site_id" uuid,
 	"read" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"push_due_at" timestamp (3) with time zone,
@@ -500,6 +499,16 @@ CREATE TABLE "saved_replies" (
 );
 --> statement-breakpoint
 ALTER TABLE "saved_replies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "scores" (
+	"location_id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"week" date NOT NULL,
+	"signals" json NOT NULL,
+	"inputs" json,
+	"expected_on" date
+);
+--> statement-breakpoint
+ALTER TABLE "scores" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "crawls" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -721,6 +730,8 @@ ALTER TABLE "review_totals" ADD CONSTRAINT "review_totals_workspace_id_workspace
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_replies" ADD CONSTRAINT "saved_replies_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scores" ADD CONSTRAINT "scores_location_id_metric_histories_location_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."metric_histories"("location_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scores" ADD CONSTRAINT "scores_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crawls" ADD CONSTRAINT "crawls_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crawls" ADD CONSTRAINT "crawls_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "issues" ADD CONSTRAINT "issues_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -783,6 +794,7 @@ CREATE INDEX "reviews_unanswered" ON "reviews" USING btree ("workspace_id","crea
 CREATE INDEX "reviews_removed" ON "reviews" USING btree ("workspace_id","created_at","id") WHERE removed_at is not null;--> statement-breakpoint
 CREATE INDEX "reviews_words" ON "reviews" USING gin ("words");--> statement-breakpoint
 CREATE UNIQUE INDEX "saved_replies_name" ON "saved_replies" USING btree ("workspace_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "scores_workspace_id_index" ON "scores" USING btree ("workspace_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "crawl_lock" ON "crawls" USING btree ("site_id") WHERE state in ('queued', 'crawling');--> statement-breakpoint
 CREATE INDEX "crawls_site_id_queued_at_index" ON "crawls" USING btree ("site_id","queued_at");--> statement-breakpoint
 CREATE INDEX "issues_page_id_index" ON "issues" USING btree ("page_id");--> statement-breakpoint
@@ -793,7 +805,9 @@ CREATE INDEX "invitations_workspace_id_index" ON "invitations" USING btree ("wor
 CREATE INDEX "activity_workspace_id_at_id_index" ON "activity" USING btree ("workspace_id","at","id");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE POLICY "tenant" ON "alert_settings" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
-CREATE POLICY "tenant" ON "alerts" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "alerts" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and case when target->>'type' = 'order'
+  then (select nullif(current_setting('app.locations', true), '') is null) or (target->>'orderId')::uuid in (select id from orders)
+  else ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))) end);--> statement-breakpoint
 CREATE POLICY "tenant" ON "api_tokens" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "tenant" ON "connections" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "tenant" ON "cms_connections" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
@@ -824,6 +838,7 @@ CREATE POLICY "tenant" ON "review_syncs" AS PERMISSIVE FOR ALL TO "local_seo_ten
 CREATE POLICY "tenant" ON "review_totals" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "reviews" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "saved_replies" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "tenant" ON "scores" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "crawls" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
 CREATE POLICY "tenant" ON "issues" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
 CREATE POLICY "tenant" ON "pages" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
