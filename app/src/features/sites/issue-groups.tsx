@@ -16,6 +16,7 @@ import { ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { FixAllButton } from '../fixes/fix-all-button';
 import { useIssueGroups } from './queries';
 import { severityBadges, viewNames } from './wording';
 
@@ -76,7 +77,13 @@ function GroupsByType({
     const total = ofType.reduce((sum, { count }) => sum + count, 0);
     if (total === 0) return null;
     return (
-      <Card key={type} flush title={issueTypeNames[type]} subtitle={plural(total, 'issue')}>
+      <Card
+        key={type}
+        flush
+        title={issueTypeNames[type]}
+        subtitle={plural(total, 'issue')}
+        action={view === 'open' && type !== 'other' && <FixAllButton siteId={siteId} type={type} />}
+      >
         {ofType.map(({ rule, count }) => (
           <ListRow
             key={rule.id}

@@ -16,10 +16,11 @@ import { Screen } from '../../ui/screen';
 import { SkeletonRows } from '../../ui/skeleton';
 import { Row, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { FixPanel } from '../fixes/fix-panel';
 import { ProposalCard } from './proposal-card';
 import { api, useIgnore } from './queries';
 import { Fact, RuleCard } from './rule-card';
-import { severityBadges, statusBadge } from './wording';
+import { isAddress, severityBadges, statusBadge } from './wording';
 
 export function IssueScreen() {
   const { issueId } = useParams('Issue');
@@ -55,7 +56,12 @@ function IssueView({ issue }: { issue: IssueDetail }) {
         <Banner message="This issue is left out of the counts and the score." />
       )}
       <Finding issue={issue} />
-      {type !== 'other' && isOpen && <ProposalCard issue={issue} kind={type} />}
+      {type !== 'other' && isOpen && (
+        <ProposalCard key={issue.proposedValue} issue={issue} kind={type} />
+      )}
+      {type !== 'other' && !isOpen && (
+        <FixPanel siteId={siteId} issueId={id} isOpen={false} value="" />
+      )}
       <RuleCard rule={rule} />
       {canIgnore && (
         <Button
@@ -84,20 +90,16 @@ function LinkFact({ label, url }: { label: string; url: string }) {
 
 function Finding({ issue }: { issue: IssueDetail }) {
   const { type, state, pageUrl, element, detail, currentValue, autoFixable } = issue;
-  const elementLabel = type === 'altText' ? 'Image' : 'Concerns';
-  const showsValue = autoFixable || (!!currentValue && currentValue !== element);
+  const elementLabel = type === 'altText' ? 'Image' : 'Linked address';
+  const value = autoFixable ? currentValue : (currentValue ?? element);
+  const showsValue = autoFixable || (!!value && !(value === element && isAddress(element)));
   return (
     <Card>
       <LinkFact label="Page" url={pageUrl} />
-      {!!element &&
-        (element.startsWith('http') ? (
-          <LinkFact label={elementLabel} url={element} />
-        ) : (
-          <Fact label={elementLabel}>{element}</Fact>
-        ))}
+      {isAddress(element) && <LinkFact label={elementLabel} url={element} />}
       {showsValue && (
         <Fact label={state === 'fixed' ? 'Value before the fix' : 'Current value'}>
-          {currentValue || 'None'}
+          {value || 'None'}
         </Fact>
       )}
       {!!detail && <Fact label="What the audit found">{detail}</Fact>}

@@ -18,9 +18,10 @@ import { LastUpdated, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { FixAllButton } from '../fixes/fix-all-button';
 import { api, useIgnore, useIssueGroups, useSite } from './queries';
 import { RuleCard } from './rule-card';
-import { pageName, pathOf, statusBadge, viewNames } from './wording';
+import { isAddress, pageName, shortAddress, statusBadge, viewNames } from './wording';
 
 const PAGE_SIZE = 25;
 
@@ -107,7 +108,11 @@ export function IssuesScreen() {
 function IssueRow({ issue, ruleTitle }: { issue: Issue; ruleTitle?: string }) {
   const { id: issueId, siteId, pageUrl, element, detail, currentValue, proposedValue } = issue;
   const status = statusBadge(issue);
-  const finding = [ruleTitle, element ? pathOf(element) : currentValue, detail].filter(Boolean);
+  const finding = [
+    ruleTitle,
+    isAddress(element) ? shortAddress(element, pageUrl) : (currentValue ?? element),
+    detail,
+  ].filter(Boolean);
   return (
     <ListRow
       title={pageName(pageUrl)}
@@ -148,13 +153,14 @@ function GroupActions({
   }
 
   return (
-    <Row wrap>
+    <Row wrap justify="space-between">
       <Button
         write
         label={ignored ? 'Ignore all' : 'Stop ignoring all'}
         busy={ignore.isPending}
         onPress={change}
       />
+      {view === 'open' && <FixAllButton siteId={siteId} type={group.rule.type} />}
     </Row>
   );
 }

@@ -1,7 +1,6 @@
 import type { IssueDetail } from '@local-seo/core/api/sites';
 import { fitsSnippet, pixelWidth, snippetLimits } from '@local-seo/core/audit-snippet';
 import { tidyValue, valueProblem, type FixKind } from '@local-seo/core/fixes';
-import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { useUnsavedGuard } from '../../navigation/use-unsaved-guard';
@@ -13,6 +12,7 @@ import { Field, TextField } from '../../ui/field';
 import { FormError, useForm } from '../../ui/form';
 import { Row } from '../../ui/stack';
 import { toast } from '../../ui/toast';
+import { FixPanel } from '../fixes/fix-panel';
 import { api } from './queries';
 import { Fact } from './rule-card';
 import { SearchPreview } from './search-preview';
@@ -40,14 +40,7 @@ function hintFor(kind: FixKind, value: string) {
     : `Google will cut this short: ${width}.`;
 }
 
-interface Props {
-  issue: IssueDetail;
-  kind: FixKind;
-  /** What acts on the saved value. It gives way to Save while there are edits. */
-  children?: ReactNode;
-}
-
-export function ProposalCard({ issue, kind, children }: Props) {
+export function ProposalCard({ issue, kind }: { issue: IssueDetail; kind: FixKind }) {
   const params = { issueId: issue.id };
   const canEdit = useCan('manager') && issue.state !== 'fixing';
   const form = useForm({
@@ -59,7 +52,7 @@ export function ProposalCard({ issue, kind, children }: Props) {
       toast('Proposed value saved');
     },
   });
-  const value = tidyValue(form.values.proposedValue);
+  const value = canEdit ? tidyValue(form.values.proposedValue) : (issue.proposedValue ?? '');
   const edited = value !== (issue.proposedValue ?? '');
   useUnsavedGuard(edited);
   const part = snippetPartOf(kind);
@@ -91,12 +84,17 @@ export function ProposalCard({ issue, kind, children }: Props) {
         {!form.errors.proposedValue && <FormError form={form} />}
         {edited && (
           <Row wrap>
-            <Button write variant="primary" label="Save" busy={form.busy} onPress={form.submit} />
-            <Button label="Discard" onPress={form.reset} />
+            <Button write label="Save" busy={form.busy} onPress={form.submit} />
+            <Button variant="quiet" label="Discard" onPress={form.reset} />
           </Row>
         )}
       </Card>
-      {!edited && children}
+      <FixPanel
+        siteId={issue.siteId}
+        issueId={issue.id}
+        isOpen={issue.state !== 'fixing'}
+        value={value}
+      />
     </>
   );
 }

@@ -15,11 +15,13 @@ import { SkeletonRows } from '../../ui/skeleton';
 import { Row, Stack } from '../../ui/stack';
 import { useLayout } from '../../ui/theme';
 import { useWrite } from '../../ui/use-write';
+import { CmsCard } from '../fixes/cms-card';
+import { FixAllButton } from '../fixes/fix-all-button';
 import { AuditStatus } from './audit-status';
 import { HealthCard } from './health-card';
 import { IssueGroups } from './issue-groups';
 import { useCanManageSites } from './managers-only';
-import { api, isAuditing, useReport, useSite } from './queries';
+import { api, isAuditing, useIssueGroups, useReport, useSite } from './queries';
 import { ChangesCard, CoverageNotice, HistoryCard } from './report-cards';
 
 export function SiteScreen() {
@@ -54,6 +56,9 @@ function SiteActions({ site, onStarted }: { site: Site; onStarted: () => Promise
   const params = { siteId: site.id };
   const canAudit = useCan('manager');
   const canManage = useCanManageSites();
+  const hasFixable = useIssueGroups(site.id, 'open').data?.some(
+    ({ rule }) => rule.type !== 'other',
+  );
   // Also after a refusal, which means that someone else has just started one.
   const run = useWrite(() => api('POST /sites/{siteId}/crawl', { params }).finally(onStarted));
   const save = useWrite(() => api.download('GET /sites/{siteId}/issues.csv', { params }), {
@@ -61,6 +66,7 @@ function SiteActions({ site, onStarted }: { site: Site; onStarted: () => Promise
   });
   return (
     <>
+      {hasFixable && <FixAllButton siteId={site.id} />}
       {canAudit && (
         <Button
           write
@@ -108,6 +114,7 @@ function AuditResult({ site }: { site: Site }) {
   const issues = <IssueGroups site={site} />;
   const rest = (
     <>
+      <CmsCard siteId={site.id} />
       <QueryView query={query}>{({ history }) => <HistoryCard history={history} />}</QueryView>
     </>
   );

@@ -53,7 +53,7 @@ function SiteSettings({ site }: { site: Site }) {
     const isSure = await confirm({
       title: `Remove ${label}?`,
       message:
-        'Its audits, issues and CMS connection are deleted. Fixes stay on the website but can no longer be undone here, and any auto-fix cover for it ends.',
+        'Its audits, issues and CMS connection are deleted. Fixes stay on the website but can no longer be undone here. Its auto-fix order ends, and is refunded only if it was never used.',
       confirmLabel: 'Remove website',
       danger: true,
     });

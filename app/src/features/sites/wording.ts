@@ -1,6 +1,6 @@
 import type { Crawl, Issue } from '@local-seo/core/api/sites';
 import type { Severity } from '@local-seo/core/audit-issues';
-import { issueStatus, type IssueView } from '@local-seo/core/sites';
+import { issueStatus, siteLabel, type IssueView } from '@local-seo/core/sites';
 
 import { plural } from '../../platform/format';
 import type { Tone } from '../../ui/tokens';
@@ -62,3 +62,9 @@ export function pathOf(url: string) {
 }
 
 export const pageName = (url: string) => (pathOf(url) === '/' ? 'Home page' : pathOf(url));
+
+export const isAddress = (text: string | null): text is string => /^https?:\/\//.test(text ?? '');
+
+/** Without the site's name, unless it is on another site than the page. */
+export const shortAddress = (url: string, pageUrl: string) =>
+  siteLabel(url) === siteLabel(pageUrl) ? pathOf(url) : url;

@@ -14,3 +14,5 @@ export const crawlJob = defineJob<CrawlRef>('crawl-site', {
   retries: 2,
   timeoutSeconds: 12 * 3600,
 });
+
+export const siteRemoved = defineEvent<{ workspaceId: string; siteId: string }>('site-removed');

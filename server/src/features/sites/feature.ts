@@ -1,10 +1,12 @@
 import { sitesApi } from '@local-seo/core/api/sites';
 
-import { implement, onJob, onSchedule, type Feature } from '../../platform/feature';
+import { implement, onEvent, onJob, onSchedule, type Feature } from '../../platform/feature';
+import { locationsPurged } from '../locations/events';
 import { cancelCrawl, queueWeeklyCrawls, releaseCrashedCrawls, startCrawl } from './crawl-lock';
 import { crawlJob } from './events';
 import { exportIssues } from './export';
 import { editProposal, getIssue, ignoreIssues, listIssueGroups, listIssues } from './issues';
+import { purgeProfileIssues } from './purge';
 import { getReport } from './report';
 import { runCrawl } from './run-crawl';
 import { addSite, getSite, listSites, removeSite, updateSite } from './service';
@@ -37,6 +39,7 @@ export const sitesFeature: Feature = {
   }),
   jobs: [
     onJob(crawlJob, runCrawl),
+    onEvent(locationsPurged, 'purge-profile-issues', purgeProfileIssues),
     onSchedule('* * * * *', 'release-crashed-crawls', releaseCrashedCrawls),
     onSchedule('* * * * *', 'queue-weekly-crawls', queueWeeklyCrawls),
   ],

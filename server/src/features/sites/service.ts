@@ -12,6 +12,7 @@ import { anyOf } from '../../platform/database/columns';
 import type { Tx } from '../../platform/database/database';
 import { locations } from '../locations/schema';
 import { queueCrawl } from './crawl-lock';
+import { siteRemoved } from './events';
 import { findSite, selectedSites } from './lookup';
 import { crawls, siteLocations, sites } from './schema';
 import { lockSite } from './tally';
@@ -113,7 +114,8 @@ export const updateSite = (
     await linkLocations(tx, siteId, locationIds);
   });
 
-export const removeSite = ({ db }: Deps, actor: Actor, siteId: string) =>
+export const removeSite = ({ db, queue }: Deps, actor: Actor, siteId: string) =>
   db.tenant(actor, async (tx) => {
     found((await tx.delete(sites).where(eq(sites.id, siteId)).returning())[0], 'site');
+    await queue.publish(tx, siteRemoved, { workspaceId: actor.workspaceId, siteId });
   });

@@ -3,6 +3,7 @@ import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest
 import { startTestServer } from '../../../test/server';
 import { addAuditedSite, auditAgain, startEditableSite } from '../../../test/sites';
 import { DAY, MINUTE } from '../../platform/clock';
+import { locationsPurged } from '../locations/events';
 import { issues, sites } from './schema';
 
 let t, api, workspaceId, locations, site, params, stopped, unlisted;
@@ -131,6 +132,17 @@ it('shows a site to its own locations, and to members limited to them', async ()
     [1, site.totalIssues],
     [0, 0],
   ]);
+});
+
+it('forgets the issues that quote a Google profile when that is purged', async () => {
+  const quoting = async () =>
+    (await api('GET /sites/{siteId}/issues', { params, query: { rule: 'phone-mismatch' } })).total;
+  const { openIssues } = await read();
+  expect(await quoting()).toBe(1);
+  const locationIds = locations.map(({ id }) => id);
+  await t.deps.queue.publish(t.deps.db.system, locationsPurged, { workspaceId, locationIds });
+  await t.settle();
+  expect([await quoting(), (await read()).openIssues]).toEqual([0, openIssues - 1]);
 });
 
 it('removes a site in the middle of an audit, with all that it had', async () => {

@@ -46,7 +46,8 @@ export async function lockSite(tx: Tx, siteId: string) {
 
 export async function retallyPages(tx: Tx, pageIds: string[]) {
   const rows = await tx.select(tallied).from(issues).where(anyOf(issues.pageId, pageIds));
-  const tallies = [...byPage(rows)].map(([id, pageIssues]) => ({ id, ...tallyPage(pageIssues) }));
+  const issuesOn = byPage(rows);
+  const tallies = pageIds.map((id) => ({ id, ...tallyPage(issuesOn.get(id) ?? []) }));
   await tx.execute(sql`
     update pages set penalty = t.penalty, open_issues = t."openIssues",
       fixed_issues = t."fixedIssues", ignored_issues = t."ignoredIssues"
