@@ -71,7 +71,7 @@ afterEach(() => act(forgetUser));
 /** Starts the whole app on a phone, as if by a link to `path`. `me: null` is signed out. */
 export async function renderApp(path = '/', replies = {}, { me = sampleMe } = {}) {
   const requests = serve({
-    'GET /healthz': {},
+    'GET /healthz': { status: 'ok' },
     'GET /server': { notice: null, providers: ['google', 'apple'] },
     'GET /me': me,
     'GET /locations': [sampleLocation(1), sampleLocation(2)],

@@ -65,6 +65,9 @@ export function goBack() {
   else open('Dashboard', undefined);
 }
 
+/** Returns to a screen further down, or takes this one's place if there is none. */
+export const goBackTo = (name: ScreenName) => navigationRef.dispatch(StackActions.popTo(name));
+
 /** The params of the screen that the caller is on. The name only gives them their type. */
 export const useParams = <Name extends ScreenName>(_name: Name) =>
   (useRoute().params ?? {}) as ParamsOf<Name>;

@@ -1,4 +1,5 @@
 import {
+  useIsFocused,
   useNavigation,
   useRoute,
   type NavigationProp,
@@ -67,6 +68,7 @@ export function ScreenFrame() {
   const name = useRoute().name as ScreenName;
   const { me, known } = useAppState((state) => state.session);
   const online = useOnline();
+  const focused = useIsFocused();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { phone } = useLayout();
@@ -78,6 +80,7 @@ export function ScreenFrame() {
   useSelectionFromLink(name, shown === name && !!me);
 
   if (!known && online && name !== 'AuthFinish') return null;
+  if (shown !== name && !focused) return null;
   const First = firstScreens[shown];
   const aboveTabs = phone && isTab(name) && shown === name;
   const bare = screens[shown].bare;

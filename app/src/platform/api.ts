@@ -20,6 +20,10 @@ interface Request {
 
 const TIMEOUT_MS = { json: 45_000, arrayBuffer: 180_000 };
 
+let onLostWorkspace: (() => void) | undefined;
+
+export const whenWorkspaceIsLost = (listener: () => void) => void (onLostWorkspace = listener);
+
 function toAppError(error: unknown): unknown {
   if (!(error instanceof FetchError)) return error;
   const data: unknown = error.data;
@@ -61,6 +65,7 @@ async function send<T extends keyof typeof TIMEOUT_MS>(key: string, request: Req
   } catch (cause) {
     const error = toAppError(cause);
     if (hasCode(error, 'unauthenticated') && me === currentMe()) dropIdentity();
+    if (hasCode(error, 'not_a_member') && key !== 'GET /me') onLostWorkspace?.();
     throw error;
   }
 }

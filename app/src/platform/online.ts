@@ -9,12 +9,16 @@ const PROBE_EVERY_MS = 4000;
 
 let nextProbe: ReturnType<typeof setTimeout> | undefined;
 
-/** "Online" means that our server answers, whatever the device says of its network. */
-export async function probeServer() {
-  const reachable = await ofetch(`${serverAddress()}/healthz`, { retry: 0, timeout: 8000 }).then(
-    () => true,
+export const answers = (origin: string) =>
+  ofetch<{ status?: string }>(`${origin}/healthz`, { retry: 0, timeout: 8000 }).then(
+    // A hotel's login page answers too.
+    (health) => health.status === 'ok',
     () => false,
   );
+
+/** "Online" means that our server answers, whatever the device says of its network. */
+export async function probeServer() {
+  const reachable = await answers(serverAddress());
   onlineManager.setOnline(reachable);
   clearTimeout(nextProbe);
   if (!reachable) nextProbe = setTimeout(() => void probeServer(), PROBE_EVERY_MS);

@@ -44,7 +44,7 @@ export function Screen(props: Props) {
 
   const page = (
     <Stack gap={16} grow={!scroll} style={[column, { padding: gutter }]}>
-      {(!!title || !!actions) && (
+      {(!!title || !!subtitle || !!actions) && (
         <Row wrap gap={12} justify="space-between">
           <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 140 }}>
             {!!title && (

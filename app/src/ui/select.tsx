@@ -15,6 +15,8 @@ import { useColors } from './theme';
 interface SelectProps<T> extends ChoiceProps<T> {
   /** As a chip in a row of filters, lit unless its first option is chosen. */
   filter?: boolean;
+  /** A filter that narrows nothing, and so is never lit. */
+  neutral?: boolean;
   error?: string;
 }
 
@@ -25,6 +27,7 @@ export function Select<T>({
   onChange,
   disabled,
   filter,
+  neutral,
   error,
 }: SelectProps<T>) {
   const popover = usePopover();
@@ -35,7 +38,7 @@ export function Select<T>({
       {...popover.trigger}
       label={shown}
       aria-label={`${label}: ${shown}`}
-      selected={filter && value !== options[0]?.value}
+      selected={filter && !neutral && value !== options[0]?.value}
       trailingIcon={ChevronDown}
       disabled={disabled}
       style={!filter && { borderColor: error ? colors.negative : colors.outline }}

@@ -104,7 +104,7 @@ function OpenSheet({
         ]}
       >
         {!popover && (
-          <Row justify="space-between" style={{ paddingLeft: 16, padding: 4 }}>
+          <Row justify="space-between" style={{ padding: 4, paddingLeft: 16 }}>
             <Text variant="section" heading={2} numberOfLines={2}>
               {title}
             </Text>

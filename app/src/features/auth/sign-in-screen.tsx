@@ -7,6 +7,7 @@ import { ScrollView } from 'react-native';
 
 import { go } from '../../navigation/go';
 import { Slot } from '../../navigation/slot';
+import { setServerAddress } from '../../platform/server-address';
 import { useOptionalMe } from '../../platform/session';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -18,6 +19,7 @@ import { Text } from '../../ui/text';
 import { useLayout } from '../../ui/theme';
 import { signInProblem, useAuthFlow } from './auth-flow';
 import { GoogleAccess } from './google-access';
+import { ServerSetting } from './server-setting';
 
 const benefits = [
   {
@@ -89,6 +91,7 @@ export function SignInScreen() {
           </Stack>
           <Divider />
           <GoogleAccess />
+          {setServerAddress && <ServerSetting onChange={setServerAddress} />}
         </Card>
       </Stack>
     </ScrollView>

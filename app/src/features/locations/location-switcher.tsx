@@ -116,7 +116,8 @@ function SwitcherList({ onDone }: { onDone: () => void }) {
       <Stack style={{ padding: 12 }}>
         <Slot name="workspaceSwitcher" />
         <SearchField
-          label="Search by name, address or store code"
+          label="Search locations"
+          placeholder="Name, address or store code"
           autoFocus={!phone}
           value={search}
           onChangeText={setSearch}

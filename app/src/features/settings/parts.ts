@@ -1,3 +1,8 @@
+import type { Parts } from '../../navigation/feature';
+import { NotFoundScreen } from './not-found-screen';
 import { SettingsScreen } from './settings-screen';
+import type { settingsScreens } from './screens';
 
-export const settingsParts = { screens: { Settings: SettingsScreen } };
+export const settingsParts: Parts<typeof settingsScreens> = {
+  screens: { Settings: SettingsScreen, NotFound: NotFoundScreen },
+};

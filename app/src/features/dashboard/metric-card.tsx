@@ -1,0 +1,55 @@
+import type { Performance } from '@local-seo/core/api/performance';
+import type { DayRange } from '@local-seo/core/days';
+import { metricLabels, type Metric } from '@local-seo/core/metrics';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+
+import { formatDay, formatNumber } from '../../platform/format';
+import { useCompare } from '../../platform/selection';
+import { Card } from '../../ui/card';
+import { Delta } from '../../ui/delta';
+import { Icon } from '../../ui/icon';
+import { Divider, Row, Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+
+interface Props {
+  metric: Metric;
+  performance: Performance;
+  onPress?: () => void;
+}
+
+const Line = ({ label, value }: { label: string; value: number | null }) => (
+  <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+    <Text variant="caption" tone="muted">
+      {label}
+    </Text>
+    <Text variant="caption" bold>
+      {formatNumber(value)}
+    </Text>
+  </Row>
+);
+
+export function MetricCard({ metric, performance: { figures, compared }, onPress }: Props) {
+  const compare = useCompare();
+  const { total, current, previous, delta } = figures[metric];
+  const nameOf = ({ from, to }: DayRange) =>
+    `${formatDay(from, 'short')} – ${formatDay(to, compare === 'year' ? 'medium' : 'short')}`;
+  return (
+    <Card testID={`metric-${metric}`} onPress={onPress} style={{ flexGrow: 1, gap: 4 }}>
+      <Row justify="space-between">
+        <Text variant="label" tone="muted">
+          {metricLabels[metric]}
+        </Text>
+        {onPress && <Icon icon={ChevronRight} size={16} />}
+      </Row>
+      <Text variant="metric">{formatNumber(total)}</Text>
+      <Delta delta={delta} />
+      {compare && compared && (
+        <Stack gap={4} style={{ marginTop: 8 }}>
+          <Divider />
+          <Line label={nameOf(compared.current)} value={current} />
+          <Line label={nameOf(compared.previous)} value={previous} />
+        </Stack>
+      )}
+    </Card>
+  );
+}
