@@ -14,12 +14,6 @@ export function formatCompact(value: number) {
   return value >= 1e3 ? `${formatNumber(value / 1e3)}k` : formatNumber(value);
 }
 
-/** Takes the currency's smallest unit. */
-export function formatMoney(amount: number, currency: string) {
-  const format = new Intl.NumberFormat(LOCALE, { style: 'currency', currency });
-  return format.format(amount / 10 ** (format.resolvedOptions().maximumFractionDigits ?? 2));
-}
-
 /** "1 location", "1,200 locations". */
 export const plural = (count: number, one: string, many = `${one}s`) =>
   `${formatNumber(count)} ${count === 1 ? one : many}`;

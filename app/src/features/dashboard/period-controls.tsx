@@ -43,7 +43,7 @@ export function PeriodControls({ shown }: { shown?: DayRange }) {
           options={periods}
           value={'days' in period ? period.days : 'custom'}
           onChange={(days) =>
-            days === 'custom' ? setToday(dayOf(new Date())) : choosePeriod({ days })
+            typeof days === 'number' ? choosePeriod({ days }) : setToday(dayOf(new Date()))
           }
         />
       </Stack>
