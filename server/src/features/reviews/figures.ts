@@ -114,7 +114,7 @@ export async function loadReviewStandings(tx: Tx, locationIds: string[], now: Da
   );
 }
 
-/** Call it in every transaction that changes a location's reviews. */
+/** Call it whenever a location's reviews have changed. */
 export async function recount(tx: Tx, location: { workspaceId: string; locationId: string }) {
   const [totals] = await tx
     .select({

@@ -86,7 +86,8 @@ export const reviewSyncs = pgTable(
     workspaceId: workspaceId(),
     /** Every review written or edited before this has been fetched. */
     polledAt: instant(),
-    pollDueAt: instant().notNull(),
+    /** Null keeps it out of its account's batches until it has been listed by itself. */
+    pollDueAt: instant(),
     listDueAt: instant().notNull(),
     /** When all of its reviews were last fetched. */
     completeAt: instant(),
