@@ -449,7 +449,7 @@ CREATE TABLE "review_syncs" (
 	"location_id" uuid PRIMARY KEY NOT NULL,
 	"workspace_id" uuid NOT NULL,
 	"polled_at" timestamp (3) with time zone,
-	"poll_due_at" timestamp (3) with time zone NOT NULL,
+	"poll_due_at" timestamp (3) with time zone,
 	"list_due_at" timestamp (3) with time zone NOT NULL,
 	"complete_at" timestamp (3) with time zone,
 	"unlisted" integer DEFAULT 0 NOT NULL,
