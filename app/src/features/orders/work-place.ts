@@ -4,7 +4,9 @@ import { goToPath } from '../../navigation/go';
 
 /** Leads to where an order's work is shown, and where another is made. */
 export function openWork({ product, siteId }: Order, { replace = false } = {}) {
-  goToPath(product === 'autoFix' ? `/seo/${siteId}/fixes` : '/growth', { replace });
+  goToPath(product === 'autoFix' ? `/seo/${siteId}/fixes` : `/growth?product=${product}`, {
+    replace,
+  });
 }
 
 export const workLabel = ({ product }: Order) =>

@@ -76,7 +76,6 @@ export async function alertOrder(deps: Deps, tx: Tx, order: OrderRow, news: stri
       title: `${orderName(order)}: ${news}`,
       body: `${productWords[product].name} for ${scope}`,
       target: { type: 'order', orderId },
-      siteId: order.siteId,
     },
   ]);
 }

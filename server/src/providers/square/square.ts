@@ -84,7 +84,7 @@ export function createSquare(env: Env) {
     send: (client: SquareClient, deadline: { abortSignal: AbortSignal }) => Promise<unknown>,
   ) {
     // The SDK takes seconds to load, and many servers never need it.
-    const sdk = await import('square');
+    const sdk = await import('./sdk');
     const deadline = { abortSignal: AbortSignal.timeout(DEADLINE_MS) };
     const reply = await send(new sdk.SquareClient(options), deadline).catch((error: unknown) => {
       if (!(error instanceof sdk.SquareError) || !error.statusCode) throw new SquareFailure();
