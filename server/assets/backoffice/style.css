@@ -353,3 +353,28 @@ tbody tr:focus-within {
 .columns.pairs {
   grid-template-columns: repeat(auto-fit, minmax(min(440px, 100%), 1fr));
 }
+.whole {
+  white-space: nowrap;
+}
+.fields {
+  align-items: end;
+}
+.stack > label {
+  flex: none;
+}
+.bulk {
+  margin: 0 -16px -16px;
+  padding: 16px;
+  border-top: 1px solid var(--divider);
+  border-radius: 0 0 12px 12px;
+  background: var(--surface);
+}
+@media (min-width: 768px) and (min-height: 600px) {
+  form:has(td :checked) .bulk {
+    position: sticky;
+    bottom: 0;
+  }
+  html:has(td :checked) {
+    scroll-padding-bottom: 200px;
+  }
+}

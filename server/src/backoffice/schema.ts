@@ -1,6 +1,7 @@
 // No table here has a policy, so no customer's request can read one.
-import { bigint, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
+import type { SheetRow } from '../features/growth/sheets';
 import { orderId, orders } from '../features/orders/schema';
 import { id, instant } from '../platform/database/columns';
 
@@ -23,6 +24,7 @@ export const auditTrail = pgTable(
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     email: text().notNull(),
     summary: text().notNull(),
+    detail: text(),
     /** An entry about an order quotes the customer's data, so it goes when their account does. */
     orderId: uuid().references(() => orders.id, { onDelete: 'cascade' }),
     at: instant().notNull(),
@@ -47,3 +49,11 @@ export const orderNotes = pgTable(
   },
   (table) => [index().on(table.orderId)],
 );
+
+/** An uploaded sheet, between its preview and its import. */
+export const pendingImports = pgTable('pending_imports', {
+  id: id(),
+  orderId: orderId(),
+  rows: json().$type<SheetRow[]>().notNull(),
+  createdAt: instant().notNull(),
+});

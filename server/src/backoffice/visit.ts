@@ -95,6 +95,8 @@ export async function orShowAgain(
 export interface Done {
   /** For the audit trail, and shown as confirmation: "Added pat@example.com to the staff". */
   summary: string;
+  /** For the audit trail alone, such as values before and after. */
+  detail?: string;
   orderId?: string;
   /** The page to go on to, under the back office's address. */
   next: string;
@@ -109,7 +111,7 @@ export const act = (page: Page, change: Change) => (http: Http) =>
     const { deps, staff } = visit;
     const { summary, next } = await deps.db.system.transaction(async (tx) => {
       const done = await change(visit, tx, form);
-      const entry = { summary: done.summary, orderId: done.orderId };
+      const { next: _next, ...entry } = done;
       await tx.insert(auditTrail).values({ ...entry, email: staff.email, at: deps.clock.now() });
       return done;
     });

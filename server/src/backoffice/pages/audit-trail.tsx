@@ -21,7 +21,7 @@ const auditPage: Page = async (visit) => {
     .leftJoin(orders, eq(orders.id, auditTrail.orderId))
     .where(
       ilike(
-        sql`concat_ws(' ', ${auditTrail.email}, ${auditTrail.summary}, 'Order ' || ${orders.number})`,
+        sql`concat_ws(' ', ${auditTrail.email}, ${auditTrail.summary}, ${auditTrail.detail}, 'Order ' || ${orders.number})`,
         containing(search),
       ),
     )
@@ -41,7 +41,7 @@ const auditPage: Page = async (visit) => {
             ['When', ({ entry }) => <Time at={entry.at} />],
             ['Who', ({ entry }) => entry.email],
             ['Order', ({ order }) => <OrderLink order={order} />],
-            ['Change', ({ entry }) => entry.summary],
+            ['Change', ({ entry }) => [entry.summary, <p class="muted prose">{entry.detail}</p>]],
           ]}
         />
         <Paging visit={visit} path="/audit" total={rows[0]?.total ?? 0} />

@@ -3,6 +3,7 @@ import { formatMoney } from '@local-seo/core/money';
 import { countUnits, orderName, productWords } from '@local-seo/core/orders';
 import { eq } from 'drizzle-orm';
 
+import { readWork } from '../../features/growth/staff';
 import type { OrderRow } from '../../features/orders/schema';
 import { findOrder, historyOf } from '../../features/orders/service';
 import { users, workspaces } from '../../features/workspaces/schema';
@@ -10,6 +11,8 @@ import type { Tx } from '../../platform/database/database';
 import { Layout } from '../ui/layout';
 import { Card, Facts, OrderBadge, Table, Time } from '../ui/parts';
 import { act, BASE, idParam, show, type Office, type Page } from '../visit';
+import { linesCard, updateSelected } from './order-lines';
+import { changeRatings, ratingsCard } from './order-ratings';
 import { addNote, planCard, savePlan } from './order-plan';
 import { refund, RefundCard } from './order-refund';
 
@@ -42,9 +45,10 @@ async function summaryCard(tx: Tx, order: OrderRow) {
   );
 }
 
-export const orderPage: Page = async (visit) => {
+const orderPage: Page = async (visit) => {
   const tx = visit.deps.db.system;
   const order = await findOrder(tx, idParam(visit, 'orderId'));
+  const work = order.product !== 'autoFix' && order.paidAt && (await readWork(tx, order.id));
   const changes = <a href={`${BASE}/audit?q=Order+${order.number}`}>Changes by staff</a>;
   return (
     <Layout title={orderName(order)}>
@@ -52,6 +56,8 @@ export const orderPage: Page = async (visit) => {
         {await summaryCard(tx, order)}
         {await planCard(visit, order)}
       </div>
+      {work && (await linesCard(visit, work))}
+      {work && order.product === 'authority' && (await ratingsCard(visit, order))}
       <div class="columns">
         <Card title="History" actions={changes}>
           <Table
@@ -74,4 +80,7 @@ export function addOrderPage(office: Office) {
   office.post('/orders/:orderId/plan', act(orderPage, savePlan));
   office.post('/orders/:orderId/notes', act(orderPage, addNote));
   office.post('/orders/:orderId/refund', act(orderPage, refund));
+  office.post('/orders/:orderId/lines', act(orderPage, updateSelected));
+  office.post('/orders/:orderId/ratings', act(orderPage, changeRatings('add')));
+  office.post('/orders/:orderId/ratings/remove', act(orderPage, changeRatings('remove')));
 }

@@ -83,14 +83,21 @@ export const OrderBadge = ({ state }: { state: OrderState }) => (
 );
 
 export const OrderLink = ({ order }: { order: { id: string; number: number } | null }) =>
-  order && <a href={`${BASE}/orders/${order.id}`}>{orderName(order)}</a>;
+  order && (
+    <a class="whole" href={`${BASE}/orders/${order.id}`}>
+      {orderName(order)}
+    </a>
+  );
+
+export const shorten = (text: string, length = 120) =>
+  text.length > length ? `${text.slice(0, length)}…` : text;
 
 /** Anything but an http(s) address stays plain text. */
-export const MaybeLink = ({ text }: { text: string }) =>
-  /^https?:\/\/\S+$/i.test(text) ? (
+export function MaybeLink({ text, length = Infinity }: { text: string; length?: number }) {
+  if (!/^https?:\/\/\S+$/i.test(text)) return <>{shorten(text, length)}</>;
+  return (
     <a href={text} target="_blank" rel="noopener noreferrer">
-      {text.replace(/^https?:\/\//i, '')}
+      {shorten(text.replace(/^https?:\/\//i, ''), length)}
     </a>
-  ) : (
-    <>{text}</>
   );
+}
