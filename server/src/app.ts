@@ -10,6 +10,7 @@ import { features } from './features/all';
 import { authenticate } from './features/auth/authenticate';
 import { createApi } from './platform/http/api';
 import { answerErrors } from './platform/http/errors';
+import { createHealth } from './platform/http/health';
 import { createWebApp } from './platform/http/web-app';
 
 const headers = secureHeaders({
@@ -34,19 +35,17 @@ export function createApp(deps: Deps) {
     const started = performance.now();
     await next();
     // The route's pattern, since paths and queries can hold tickets and passwords.
-    deps.log.info({
-      requestId: http.get('requestId'),
-      route: `${http.req.method} ${routePath(http)}`,
-      status: http.res.status,
-      ms: Math.round(performance.now() - started),
-    });
+    const route = `${http.req.method} ${routePath(http)}`;
+    const [{ status }, ms] = [http.res, performance.now() - started];
+    deps.monitoring.observeRequest(route, status, ms);
+    deps.log.info({ requestId: http.get('requestId'), route, status, ms: Math.round(ms) });
   });
   app.onError(answerErrors(deps.log));
   app.notFound(() => {
     throw new AppError('not_found', 'There is nothing at this address.');
   });
 
-  app.get('/healthz', (http) => http.json({ status: 'ok' }));
+  app.route('/', createHealth(deps.db));
   const routes = features.flatMap((feature) => feature.routes ?? []);
   app.route('/', createApi(deps, routes, authenticate));
   for (const feature of features) feature.mount?.(app, deps);

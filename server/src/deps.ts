@@ -3,7 +3,9 @@ import { guardedDispatcher } from '@local-seo/audit/http/guarded-dispatcher';
 import type { Clock } from './platform/clock';
 import { readConfig } from './platform/config';
 import { openDatabase } from './platform/database/database';
+import { registerKey } from './platform/key-rotation';
 import { createLog } from './platform/log';
+import { createMonitoring } from './platform/monitoring';
 import { createPacer } from './platform/pacer';
 import { openQueue, type QueueEntry } from './platform/queue';
 import { createSecrets } from './platform/secrets';
@@ -37,6 +39,8 @@ export async function openDeps({ env, clock, localUrl, notice }: DepsOptions, jo
   };
   const log = createLog(config.LOG_LEVEL);
   const db = await openDatabase(config, log);
+  const secrets = createSecrets(config);
+  await registerKey(db.system, secrets);
   const pacer = createPacer(db.system);
 
   return {
@@ -50,7 +54,8 @@ export async function openDeps({ env, clock, localUrl, notice }: DepsOptions, jo
     pacer,
     /** For every address that a user supplies: pass it to `boundedFetch`. */
     dispatcher: guardedDispatcher({ allowedOrigins: config.ALLOWED_PRIVATE_ORIGINS }),
-    secrets: createSecrets(config),
+    secrets,
+    monitoring: createMonitoring(db),
     queue: await openQueue(config, db, log, jobs),
     google: createGoogle(googleSettings, pacer),
   };

@@ -1,7 +1,8 @@
 import { createApp } from './app';
 import { openDeps, type DepsOptions } from './deps';
 import { features } from './features/all';
-import type { Listener } from './platform/http/listener';
+import { createHealth } from './platform/http/health';
+import { listen, type Listener } from './platform/http/listener';
 
 export type ServerRole = 'api' | 'worker' | 'all';
 
@@ -25,13 +26,18 @@ export async function startServer(listener: Listener, options: ServerOptions) {
     }
     if (schedule) await queue.schedule();
   }
-  listener.serve(createApp(deps));
+  listener.serve(role === 'worker' ? createHealth(db) : createApp(deps));
+  const { METRICS_HOST, METRICS_PORT } = deps.config;
+  const metrics = METRICS_PORT === undefined ? null : await listen(METRICS_HOST, METRICS_PORT);
+  metrics?.serve(deps.monitoring.createMetricsApp());
 
   return {
     deps,
     async close() {
       await listener.close();
       await queue.close();
+      await metrics?.close();
+      await deps.dispatcher.destroy();
       await db.close();
     },
   };

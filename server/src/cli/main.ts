@@ -5,6 +5,8 @@ import { Command } from 'commander';
 import { SetupError } from '../platform/setup-error';
 import { auditCommand } from './audit';
 import { demoCommand } from './demo';
+import { doctorCommand } from './doctor';
+import { backupCommand, restoreCommand, rotateKeyCommand } from './maintenance';
 import { serveCommand } from './serve';
 
 if (existsSync('.env')) process.loadEnvFile();
@@ -14,7 +16,11 @@ const program = new Command('local-seo')
   .description('Local SEO Dashboard')
   .addCommand(serveCommand)
   .addCommand(demoCommand)
-  .addCommand(auditCommand);
+  .addCommand(auditCommand)
+  .addCommand(doctorCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
+  .addCommand(rotateKeyCommand);
 
 try {
   await program.parseAsync();

@@ -7,9 +7,11 @@ async function serve({ role }: { role: ServerRole }) {
   const { systemClock } = await import('../platform/clock');
   const { readConfig } = await import('../platform/config');
   const { listen } = await import('../platform/http/listener');
+  const { refuseUnsafeSettings } = await import('../platform/unsafe-settings');
   const { startServer } = await import('../server');
 
   const config = readConfig(process.env);
+  refuseUnsafeSettings(config, process.env, role);
   const listener = await listen(config.HOST, config.PORT);
   const server = await startServer(listener, { env: process.env, clock: systemClock, role });
   closeOnSignal(server.close);

@@ -24,10 +24,17 @@ const shape = {
   ALLOWED_PRIVATE_ORIGINS: listSetting(originSetting),
   STAFF_EMAILS: listSetting(z.email('must be email addresses').toLowerCase()),
   TRUSTED_PROXIES: integerSetting(0, 10).optional(),
+  METRICS_PORT: integerSetting(0, 65_535).optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 };
 
 /** The server's own settings. Each provider reads its own. */
-export const readConfig = (env: Env) => readSettings(shape, env);
+export function readConfig(env: Env) {
+  const config = readSettings(shape, env);
+  // This server does not speak TLS, so an https address means that a proxy stands before it.
+  const proxies = config.PUBLIC_URL?.startsWith('https:') ? 1 : 0;
+  return { ...config, TRUSTED_PROXIES: config.TRUSTED_PROXIES ?? proxies };
+}
 
 export type Config = ReturnType<typeof readConfig>;

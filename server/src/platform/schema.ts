@@ -5,6 +5,9 @@ export const pacers = pgTable('pacers', {
   nextSlot: timestamp({ withTimezone: true }).notNull(),
 });
 
+/** The keys that stored values may be sealed with, by an id that reveals nothing of them. */
+export const secretKeys = pgTable('secret_keys', { id: text().primaryKey() });
+
 /** In the layout that rate-limiter-flexible expects. */
 export const rateLimits = pgTable('rate_limits', {
   key: varchar({ length: 255 }).primaryKey(),

@@ -14,13 +14,15 @@ import { SetupError } from '../setup-error';
 
 const TERMINATE = 'X'.charCodeAt(0);
 
+export class DatabaseInUseError extends SetupError {}
+
 /** The system drops this lock when the process dies, so none is ever left behind. */
 function lock(dataDir: string) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const descriptor = openSync(join(dataDir, 'database.lock'), 'a+');
   if (tryLock(descriptor)) return () => closeSync(descriptor);
   closeSync(descriptor);
-  throw new SetupError(
+  throw new DatabaseInUseError(
     `Another process is using the database in ${dataDir}. Stop it, or choose another DATA_DIR.`,
   );
 }

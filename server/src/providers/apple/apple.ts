@@ -66,7 +66,11 @@ export function createApple(env: Env) {
       body: new URLSearchParams({ ...form, client_id: clientId, client_secret: secret }),
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
-    if (!response.ok) throw new Error(`Apple answered ${path} with ${response.status}.`);
+    if (!response.ok) {
+      const reply: unknown = await response.json().catch(() => undefined);
+      const cause = z.object({ error: z.string() }).safeParse(reply).data?.error ?? response.status;
+      throw new Error(`Apple answered "${cause}".`, { cause });
+    }
     return response;
   };
 
@@ -115,6 +119,16 @@ export function createApple(env: Env) {
       if (!settings.APPLE_BUNDLE_ID) throw new Error('APPLE_BUNDLE_ID is not set.');
       return trade(settings.APPLE_BUNDLE_ID, { code }, nonce, name);
     },
+    /** Apple judges the client before the code, so a made-up code tests our credentials. */
+    check: () =>
+      post('/auth/token', servicesId, { grant_type: 'authorization_code', code: 'check' }).catch(
+        (error: Error) => {
+          if (error.cause === 'invalid_grant') return;
+          throw new Error(
+            `${error.message} Check the APPLE_ settings against the key in Apple's portal.`,
+          );
+        },
+      ),
     async revoke(revocation: string) {
       const { clientId, token } = revocationSchema.parse(JSON.parse(revocation));
       await post('/auth/revoke', clientId, { token, token_type_hint: 'refresh_token' });

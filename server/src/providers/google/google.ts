@@ -14,18 +14,18 @@ const shape = {
   GOOGLE_BASE_URL: originSetting.optional(),
 };
 
-export const readGoogleSettings = (env: Env) => readSettings(shape, env);
-
-export function createGoogle(settings: ReturnType<typeof readGoogleSettings>, pacer: Pacer) {
-  const options = {
+export function readGoogleSettings(env: Env) {
+  const settings = readSettings(shape, env);
+  return {
     clientId: settings.GOOGLE_CLIENT_ID,
     clientSecret: settings.GOOGLE_CLIENT_SECRET,
     baseUrl: settings.GOOGLE_BASE_URL,
     quotaPerMinute: settings.GOOGLE_QUOTA_PER_MINUTE,
     timeoutMs: settings.GOOGLE_TIMEOUT_MS,
   };
-  return {
-    oauth: createOAuth(options),
-    client: (access: GoogleAccess) => createClient(options, pacer, access),
-  };
 }
+
+export const createGoogle = (settings: ReturnType<typeof readGoogleSettings>, pacer: Pacer) => ({
+  oauth: createOAuth(settings),
+  client: (access: GoogleAccess) => createClient(settings, pacer, access),
+});

@@ -49,6 +49,7 @@ export function createOAuth({ clientId, clientSecret, baseUrl, timeoutMs }: OAut
     authorization_endpoint: at('accounts.google.com', '/o/oauth2/v2/auth'),
     token_endpoint: tokenUrl,
   };
+  const credentials = { client_id: clientId, client_secret: clientSecret };
   const client = new oidc.Configuration(server, clientId, clientSecret);
   if (baseUrl) oidc.allowInsecureRequests(client);
   const keys = createRemoteJWKSet(new URL(at('www.googleapis.com', '/oauth2/v3/certs')));
@@ -66,7 +67,6 @@ export function createOAuth({ clientId, clientSecret, baseUrl, timeoutMs }: OAut
   }
 
   async function grant<Tokens>(form: Record<string, string>, schema: z.ZodType<Tokens>) {
-    const credentials = { client_id: clientId, client_secret: clientSecret };
     const { reply, error } = await post(tokenUrl, { ...form, ...credentials });
     if (error === 'invalid_grant') throw new GoogleError('reconnect', 'The grant has ended.');
     const tokens = schema.safeParse(reply);
@@ -120,6 +120,17 @@ export function createOAuth({ clientId, clientSecret, baseUrl, timeoutMs }: OAut
         tokensSchema.pick({ access_token: true, expires_in: true }),
       );
       return { accessToken: tokens.access_token, expiresInSeconds: tokens.expires_in };
+    },
+
+    /** Google judges the client before the token, so a made-up token tests our credentials. */
+    async check() {
+      const form = { grant_type: 'refresh_token', refresh_token: 'check', ...credentials };
+      const { error } = await post(tokenUrl, form);
+      if (error !== 'invalid_grant') {
+        throw new Error(
+          `Google answered "${error}". Check GOOGLE_CLIENT_ID and GOOGLE_CLIENT_SECRET.`,
+        );
+      }
     },
 
     /** Ends every grant of that Google account to us, not only this token. */
