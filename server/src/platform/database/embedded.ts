@@ -95,6 +95,7 @@ export async function openEmbedded(dataDir: string, log: Log) {
 
   return {
     pool,
+    vacuum,
     async close() {
       clearInterval(timer);
       await pool.end();
