@@ -25,7 +25,7 @@ if (process.argv[2] !== 'server') {
 
 rmSync('dist', { recursive: true, force: true });
 const workers = filesIn('server/src').filter((path) => path.endsWith('.worker.ts'));
-await build({
+const { metafile } = await build({
   entryPoints: [
     { in: 'server/src/cli/main.ts', out: 'local-seo' },
     ...workers.map((path) => ({ in: path, out: basename(path, '.ts') })),
@@ -41,8 +41,21 @@ await build({
   banner: {
     js: `import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);`,
   },
+  metafile: true,
   logLevel: 'warning',
 });
+
+// Bundled, such an import has only a default export, which tests that run from source never see.
+for (const [file, { imports }] of Object.entries(metafile.inputs)) {
+  const lazy = imports.find(
+    ({ kind, path }) => kind === 'dynamic-import' && metafile.inputs[path]?.format === 'cjs',
+  );
+  if (lazy && !file.includes('node_modules')) {
+    throw new Error(
+      `${file} imports ${lazy.original} lazily. Import a module of ours that re-exports it.`,
+    );
+  }
+}
 
 const command = `#!/usr/bin/env node\n${readFileSync('dist/local-seo.js', 'utf8')}`;
 rmSync('dist/local-seo.js');

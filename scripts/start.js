@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 
-import { buildIfNeeded, installIfNeeded } from './prepare.js';
+import { buildIfNeeded, installIfNeeded } from './setup.js';
 
 installIfNeeded();
 buildIfNeeded();

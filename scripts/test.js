@@ -1,4 +1,4 @@
-import { buildIfNeeded, installIfNeeded, npm } from './prepare.js';
+import { buildIfNeeded, installIfNeeded, npm } from './setup.js';
 
 // The configuration imports TypeScript without extensions, like the rest of the source.
 process.env.VITE_CONFIG_NATIVE_IGNORE_WARNING = 'true';

@@ -8,6 +8,7 @@ import { rateLimits } from '../../platform/schema';
 import { identities } from '../auth/schema';
 import { connections } from '../connections/schema';
 import { removeConnections } from '../connections/service';
+import { closeOrders } from '../orders/closing';
 import { lockWorkspace, personalConnections } from '../team/members';
 import { members, users, workspaces } from '../workspaces/schema';
 import { ensureWorkspace } from '../workspaces/service';
@@ -23,7 +24,7 @@ export const deleteAccount = (deps: Deps, { userId }: Actor, sharedWorkspaceIds:
       throw new AppError('handover_required');
     }
     const workspaceIds = owned.map(({ id }) => id);
-    // ORDERS
+    for (const id of workspaceIds) await closeOrders(deps, tx, id);
 
     const memberOf = tx
       .select({ id: members.workspaceId })

@@ -61,13 +61,13 @@ export async function matchList(
     throw new AppError('too_large', `A list can have at most ${MAX_LOCATIONS} lines.`);
 
   // A bare line may be one name with a comma in it, or several codes.
-  const entries = rows.flatMap(({ cells, bare }) => {
+  const entries = rows.flatMap<(typeof rows)[number]['cells']>(({ cells, bare }) => {
     if (bare === undefined) return cells;
     return find(bare)
       ? { code: bare }
       : bare.split(/[,;\t|]/).flatMap((part) => (part.trim() ? { code: part.trim() } : []));
   });
-  const lines = entries.map(({ code, name }: { code?: string; name?: string }) => {
+  const lines = entries.map(({ code, name }) => {
     const fits = (code ? find(code) : find(name)) ?? [];
     // Store codes are unique only within one Google account.
     const named =
