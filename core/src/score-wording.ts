@@ -1,5 +1,5 @@
 import { metricLabels } from './metrics';
-import { signalInputs, type Input, type InputScore, type InputScores, type Signal } from './score';
+import { signalInputs, type Input, type InputScore, type GroupInputs, type Signal } from './score';
 
 export const signalLabels: Record<Signal, string> = {
   discovery: 'Discovery',
@@ -19,6 +19,7 @@ const amount = (value: number) =>
 
 /** An input's figures in a few words, for a row beneath its name. */
 export function summariseInput(input: Input, { value, reference }: InputScore) {
+  if (value === 0 && reference === 0) return 'None counted';
   if (input === 'replyRate') return `${amount(value)} of ${amount(reference)} answered`;
   return input === 'actionsPerView'
     ? `${amount(value * 100)} per 100 views, strong weeks ${amount(reference * 100)}`
@@ -35,11 +36,13 @@ function explainInput(input: Input, { value, reference }: InputScore) {
 }
 
 /** A signal's weakest input, in numbers. Without one to judge, its first input is the one to build. */
-export function explainSignal(signal: Signal, scored: InputScores) {
+export function explainSignal(signal: Signal, scored: GroupInputs) {
   const own: readonly Input[] = signalInputs[signal];
+  // In a group, an input weighs as much as the locations that it was judged at.
+  const shortfall = (input: Input) => (100 - scored[input].score!) * scored[input].judged;
   const [weakest] = own
     .filter((input) => scored[input].score !== null)
-    .sort((a, b) => scored[a].score! - scored[b].score!);
+    .sort((a, b) => shortfall(b) - shortfall(a));
   if (weakest) {
     const isAtBest = scored[weakest].score === 100;
     const text = isAtBest

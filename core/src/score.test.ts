@@ -66,7 +66,9 @@ describe('a week’s score', () => {
       answered: 3,
     });
     expect(
-      ['discovery', 'engagement', 'conversion'].map((s) => explainSignal(s, inputs).text),
+      ['discovery', 'engagement', 'conversion'].map(
+        (s) => explainSignal(s, combineInputs([inputs])).text,
+      ),
     ).toEqual([
       'Every input is at the level of your strong weeks.',
       'You answered 3 of 9 reviews in the last 26 weeks.',
@@ -81,7 +83,7 @@ describe('a week’s score', () => {
       weeks(4, { calls: 1 }),
     ].map((history) => scoreWeek(history, noReplies));
     const { calls } = combineInputs(group.map(({ inputs }) => inputs));
-    expect(calls).toEqual({ value: 75, reference: 100, score: 75 });
+    expect(calls).toEqual({ value: 75, reference: 100, score: 75, judged: 2 });
     expect(meanSignals(group.map(({ signals }) => signals)).conversion).toBe(90);
   });
 });

@@ -119,9 +119,11 @@ export function scoreWeek(weeks: readonly Week[], replies: Replies) {
   };
 }
 
+export type GroupInputs = Record<Input, InputScore & { judged: number }>;
+
 /** A group's inputs, over the locations where each was judged: counts add up, scores are means. */
 export function combineInputs(locations: readonly InputScores[]) {
-  function combine(input: Input): InputScore {
+  function combine(input: Input) {
     const all = locations.map((scored) => scored[input]);
     const judged = all.filter(({ score }) => score !== null);
     const used = judged.length > 0 ? judged : all;
@@ -130,7 +132,8 @@ export function combineInputs(locations: readonly InputScores[]) {
       value: together(used.map(({ value }) => value)),
       reference: together(used.map(({ reference }) => reference)),
       score: judged.length > 0 ? mean(judged.map(({ score }) => score!)) : null,
+      judged: judged.length,
     };
   }
-  return Object.fromEntries(inputs.map((input) => [input, combine(input)])) as InputScores;
+  return Object.fromEntries(inputs.map((input) => [input, combine(input)])) as GroupInputs;
 }

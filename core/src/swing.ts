@@ -4,13 +4,13 @@ import { sumRange, type MetricDays } from './metric-days';
 import { metricLabels, storedMetrics, type StoredMetric } from './metrics';
 import { comparisonRange, rangeEndingOn } from './periods';
 
-export const SWING_DAYS = 7;
+const SWING_DAYS = 7;
 export const DEFAULT_SWING_THRESHOLD = 30;
 export const LEAST_SWING_THRESHOLD = 5;
 export const GREATEST_SWING_THRESHOLD = 500;
 const LEAST_PRIOR = 20;
 
-export interface Sums {
+interface Sums {
   current: number;
   prior: number;
 }
@@ -25,9 +25,11 @@ export interface Swing extends Sums {
 export const isSwing = ({ current, prior }: Sums, thresholdPct: number) =>
   prior >= LEAST_PRIOR && Math.abs(current - prior) * 100 >= thresholdPct * prior;
 
-/** At least three standard deviations, were both weeks Poisson counts of one rate. */
-export const isUnusual = ({ current, prior }: Sums) =>
-  current !== prior && (current - prior) ** 2 >= 9 * (current + prior);
+/** The change in standard deviations, were both weeks Poisson counts of one rate. */
+export const surprise = ({ current, prior }: Sums) =>
+  Math.abs(current - prior) / Math.sqrt(current + prior);
+
+export const isUnusual = (sums: Sums) => surprise(sums) >= 3;
 
 export const isRise = ({ current, prior }: Sums) => current > prior;
 

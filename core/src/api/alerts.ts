@@ -66,15 +66,17 @@ export interface PushData {
   workspaceId: string;
 }
 
-const kindFilter = z.enum(alertKinds).optional();
+/** `unusual` is the unusual swings. */
+const filterSchema = z.object({ kind: z.enum([...alertKinds, 'unusual']).optional() });
+export type AlertFilter = z.output<typeof filterSchema>;
+
 const alertParams = z.object({ alertId: idSchema });
 
 export const alertsApi = defineApi({
   'GET /alerts': {
     summary: 'Your alerts in this workspace, newest first',
     access: 'viewer',
-    query: z.object({
-      kind: kindFilter,
+    query: filterSchema.extend({
       unread: z.enum(['true']).optional(),
       /** The `next` of the page before. */
       before: z.coerce.number<number>().int().positive().optional(),
@@ -89,7 +91,7 @@ export const alertsApi = defineApi({
   'POST /alerts/read': {
     summary: 'Mark all of your alerts read, or all of one kind',
     access: 'self',
-    body: z.object({ kind: kindFilter }),
+    body: filterSchema,
   },
   'POST /alerts/{alertId}/read': {
     summary: 'Mark one alert read, and return it',

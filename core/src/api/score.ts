@@ -18,6 +18,8 @@ const inputSchema = z.object({
   reference: z.number(),
   /** Null where there is too little to judge. */
   score: z.number().nullable(),
+  /** How many locations it was judged at. If any, these figures are theirs alone. */
+  judged: z.int(),
 });
 
 const scoreSchema = z.object({
@@ -27,6 +29,8 @@ const scoreSchema = z.object({
     .extend({
       /** The Monday of the scored week. */
       week: daySchema,
+      /** How many locations have a score. */
+      scored: z.int(),
       change: changeSchema,
       inputs: z.record(z.enum(inputs), inputSchema),
     })

@@ -1,4 +1,5 @@
-import { ALERT_DAYS, alertKinds, type AlertKind } from '@local-seo/core/alerts';
+import { ALERT_DAYS } from '@local-seo/core/alerts';
+import type { AlertFilter } from '@local-seo/core/api/alerts';
 import Bell from 'lucide-react-native/icons/bell';
 
 import { go, useParams, useSetParams } from '../../navigation/go';
@@ -16,10 +17,11 @@ import { AlertRow } from './alert-row';
 import { PushInvitation } from './push-permission';
 import { api, useAlerts, useUnreadCount } from './queries';
 
-const kinds: Option<AlertKind | undefined>[] = [
+const kinds: Option<AlertFilter['kind']>[] = [
   { value: undefined, label: 'All types' },
   { value: 'review', label: 'Reviews' },
   { value: 'swing', label: 'Swings' },
+  { value: 'unusual', label: 'Unusual swings' },
   { value: 'order', label: 'Orders' },
   { value: 'profile', label: 'Profiles' },
 ];
@@ -27,7 +29,7 @@ const kinds: Option<AlertKind | undefined>[] = [
 export function AlertsScreen() {
   const params = useParams('Alerts');
   const setParams = useSetParams('Alerts');
-  const kind = alertKinds.find((known) => known === params.kind);
+  const kind = kinds.find(({ value }) => value === params.kind)?.value;
   const unread = params.unread === 'true' ? 'true' : undefined;
   const alerts = useAlerts({ kind, unread });
   const hasUnread = useUnreadCount() > 0 || alerts.data?.some(({ read }) => !read);

@@ -1,5 +1,4 @@
-import type { AlertKind } from '@local-seo/core/alerts';
-import type { alertsApi } from '@local-seo/core/api/alerts';
+import type { AlertFilter, alertsApi } from '@local-seo/core/api/alerts';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { client } from '../../platform/api';
@@ -12,11 +11,12 @@ const POLL_MS = 60_000;
 export const useUnreadCount = () =>
   useQuery({ ...api.query('GET /alerts/unread'), refetchInterval: POLL_MS }).data?.count ?? 0;
 
-export const useAlerts = (filters: { kind?: AlertKind; unread?: 'true' }) =>
+export const useAlerts = (filters: AlertFilter & { unread?: 'true' }) =>
   useInfiniteQuery({
     queryKey: ['GET /alerts', filters],
-    queryFn: ({ pageParam }) => api('GET /alerts', { query: { ...filters, before: pageParam } }),
-    initialPageParam: undefined as number | undefined,
+    queryFn: ({ pageParam }) =>
+      api('GET /alerts', { query: { ...filters, before: pageParam ?? undefined } }),
+    initialPageParam: null as number | null,
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => pages.flatMap(({ alerts }) => alerts),
     staleTime: 0,

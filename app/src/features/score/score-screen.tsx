@@ -26,7 +26,7 @@ function subtitleOf({ current, locations }: Score) {
   if (!current) return undefined;
   const week = `Week of ${formatRange({ from: current.week, to: addDays(current.week, 6) })}`;
   if (locations.length === 1) return week;
-  const scored = locations.filter(({ scores }) => scores).length;
+  const { scored } = current;
   const some = scored < locations.length ? `${formatNumber(scored)} of ` : '';
   return `${week} · average of ${some}${plural(locations.length, 'location')}`;
 }

@@ -8,6 +8,7 @@ import {
 } from '@local-seo/core/score-wording';
 
 import { goToPath } from '../../navigation/go';
+import { plural } from '../../platform/format';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Divider, Row, Stack } from '../../ui/stack';
@@ -32,13 +33,14 @@ export function SignalCard({ signal, current }: { signal: Signal; current: Curre
     >
       <Stack style={{ flexGrow: 1 }}>
         {signalInputs[signal].map((input) => {
-          const { score } = current.inputs[input];
+          const { score, judged } = current.inputs[input];
           return (
             <Row key={input}>
               <Stack gap={0} grow>
                 <Text variant="label">{inputLabels[input]}</Text>
                 <Text variant="caption" tone="muted">
                   {summariseInput(input, current.inputs[input])}
+                  {judged > 0 && judged < current.scored && ` · ${plural(judged, 'location')}`}
                 </Text>
               </Stack>
               {score === null ? (

@@ -1,5 +1,5 @@
-import { ALERT_DAYS, type AlertKind } from '@local-seo/core/alerts';
-import type { Alert } from '@local-seo/core/api/alerts';
+import { ALERT_DAYS } from '@local-seo/core/alerts';
+import type { Alert, AlertFilter } from '@local-seo/core/api/alerts';
 import { found } from '@local-seo/core/errors';
 import { and, desc, eq, lt, ne, not, sql } from 'drizzle-orm';
 
@@ -15,8 +15,10 @@ const isUnread = not(alerts.read);
 /** An archived location has no screens to open, but its orders do. */
 const canBeOpened = sql`(${alerts.kind} = 'order' or not exists (
   select from locations where id = alerts.location_id and archived_at is not null))`;
-const theirs = ({ userId }: Actor, kind?: AlertKind) =>
-  and(eq(alerts.userId, userId), canBeOpened, kind && eq(alerts.kind, kind));
+const isOfKind = (kind: AlertFilter['kind']) =>
+  kind === 'unusual' ? sql`(${alerts.swing}->>'unusual')::boolean` : kind && eq(alerts.kind, kind);
+const theirs = ({ userId }: Actor, kind?: AlertFilter['kind']) =>
+  and(eq(alerts.userId, userId), canBeOpened, isOfKind(kind));
 
 function toAlert(row: typeof alerts.$inferSelect): Alert {
   const { id, kind, title, body, target, swing, read, createdAt } = row;
@@ -26,7 +28,7 @@ function toAlert(row: typeof alerts.$inferSelect): Alert {
 export async function listAlerts(
   { db }: Deps,
   actor: Actor,
-  { kind, unread, before }: { kind?: AlertKind; unread?: 'true'; before?: number },
+  { kind, unread, before }: AlertFilter & { unread?: 'true'; before?: number },
 ) {
   const isOlder = before ? lt(alerts.position, before) : undefined;
   const rows = await db.tenant(actor, (tx) =>
@@ -52,7 +54,7 @@ export const countUnread = ({ db }: Deps, actor: Actor) =>
 // What has been read needs no push.
 const asRead = { read: true, pushDueAt: null };
 
-export async function markAllRead({ db }: Deps, actor: Actor, kind?: AlertKind) {
+export async function markAllRead({ db }: Deps, actor: Actor, kind?: AlertFilter['kind']) {
   await db.tenant(actor, (tx) =>
     tx
       .update(alerts)

@@ -22,7 +22,6 @@ export interface NewAlert {
   target: AlertTarget;
   /** Members who are limited to some groups get it only if they see this location, or the order. */
   locationId?: string | null;
-  siteId?: string | null;
   /** The least role that gets it. */
   role?: Role;
 }

@@ -1,5 +1,12 @@
 import { addDays, dayOf } from '@local-seo/core/days';
-import { describeSwing, isRise, isSwing, isUnusual, type Swing } from '@local-seo/core/swing';
+import {
+  describeSwing,
+  isRise,
+  isSwing,
+  isUnusual,
+  surprise,
+  type Swing,
+} from '@local-seo/core/swing';
 import { and, eq } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
@@ -58,7 +65,8 @@ export async function raiseSwings(
   const latest = await latestByTopic(tx, [...new Set(swings.map((swing) => swing.locationId))]);
   const rows: AlertRow[] = [];
 
-  for (const swing of swings) {
+  // The last row written is the first in the inbox.
+  for (const swing of swings.toSorted((a, b) => surprise(a) - surprise(b))) {
     const { locationId, metric, range } = swing;
     for (const { userId, settings, mightSee } of recipients) {
       const isWanted =

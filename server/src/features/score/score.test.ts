@@ -31,7 +31,7 @@ describe('the score', () => {
 
     // Calls 50, directions 100, actions per view 75.
     expect(current).toMatchObject({ week: '2027-03-08', conversion: 75, total: 93, change: -7 });
-    expect(current.inputs.calls).toEqual({ value: 35, reference: 70, score: 50 });
+    expect(current.inputs.calls).toEqual({ value: 35, reference: 70, score: 50, judged: 1 });
     expect(trend.map(({ conversion }) => conversion)).toEqual([
       ...Array(8).fill(100),
       ...[94, 88, 81, 75],
@@ -46,7 +46,7 @@ describe('the score', () => {
       reply: n ? null : 'Thanks',
     }));
     const { current } = await (await onboard({ reviews })).api('GET /score');
-    expect(current.inputs.replyRate).toEqual({ value: 1, reference: 5, score: 20 });
+    expect(current.inputs.replyRate).toEqual({ value: 1, reference: 5, score: 20, judged: 1 });
     expect(current.engagement).toBe(60);
   });
 
@@ -158,9 +158,11 @@ describe('swings', () => {
 
     await daysPass(1);
     expect(await seen()).toEqual([[false], [], [], []]);
+    expect((await plain.api('GET /alerts', { query: { kind: 'unusual' } })).alerts).toEqual([]);
     await daysPass(1);
     expect(await seen()).toEqual([[true], [true], [], []]);
-    expect((await swings(plain.api))[0].title).toBe('Calls down 57.1%');
+    const { alerts } = await plain.api('GET /alerts', { query: { kind: 'unusual' } });
+    expect(alerts).toMatchObject([{ title: 'Calls down 57.1%' }]);
     await daysPass(5);
     expect(await seen()).toEqual([[true], [true], [true], []]);
     expect([plain, choosy, tolerant].map(({ pushes }) => pushes().length)).toEqual([1, 1, 1]);

@@ -75,7 +75,7 @@ export async function getScore(
   const combined = combineInputs(scored.map((stored) => stored.inputs!));
   return {
     today,
-    current: { ...current, week: median, inputs: combined },
+    current: { ...current, week: median, scored: scored.length, inputs: combined },
     trend: trend.reverse(),
     locations: table,
   };
