@@ -54,7 +54,7 @@ export function describeAddress({ address, hideAddress }: ListingDetails) {
   return area ? `Hidden (serves ${area})` : 'Hidden (service-area business)';
 }
 
-export const targetSchema = z.object({
+const targetSchema = z.object({
   url: upTo(2000).min(1, 'Enter the page’s address.'),
   links: z.int().min(1).max(MAX_LINKS_PER_PAGE),
   anchor: upTo(100),
@@ -71,10 +71,22 @@ export function pageOfSite(typed: string, siteUrl: string) {
   return page.host.endsWith(`.${host}`) ? page.href : null;
 }
 
-export const pieceSchema = z.object({
+const pieceSchema = z.object({
   kind: z.enum(contentKinds),
   title: upTo(150).min(1, 'Enter a topic or working title.'),
   brief: upTo(5000).min(20, 'Tell the writer a little more: at least 20 characters.'),
 });
 
 export const messageSchema = upTo(2000).min(1, 'Write a message.');
+
+const siteId = z.uuid('Choose a website.');
+
+export const linksOrderSchema = z.object({
+  siteId,
+  targets: z.array(targetSchema).min(1).max(MAX_TARGETS),
+});
+
+export const contentOrderSchema = z.object({
+  siteId,
+  pieces: z.array(pieceSchema).min(1).max(MAX_PIECES),
+});

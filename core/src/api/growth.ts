@@ -2,13 +2,11 @@ import { z } from 'zod';
 
 import { contentKinds, growthProducts, proofResults, statesOf } from '../growth';
 import {
+  contentOrderSchema,
+  linksOrderSchema,
   listingDetailsSchema,
-  MAX_PIECES,
-  MAX_TARGETS,
   messageSchema,
-  pieceSchema,
   suggestedDetailsSchema,
-  targetSchema,
 } from '../growth-forms';
 import { orderStates } from '../orders';
 import { daySchema, idSchema, instantSchema, selectionSchema } from './common';
@@ -183,11 +181,7 @@ export const growthApi = defineApi({
   'POST /growth/links': {
     summary: 'Order backlinks to pages of a site',
     ...buy,
-    body: z.object({
-      platform: platformSchema,
-      siteId: idSchema,
-      targets: z.array(targetSchema).min(1).max(MAX_TARGETS),
-    }),
+    body: linksOrderSchema.extend({ platform: platformSchema }),
   },
   'GET /growth/content': {
     summary: 'Every ordered blog post and landing page',
@@ -197,11 +191,7 @@ export const growthApi = defineApi({
   'POST /growth/content': {
     summary: 'Order content for a site',
     ...buy,
-    body: z.object({
-      platform: platformSchema,
-      siteId: idSchema,
-      pieces: z.array(pieceSchema).min(1).max(MAX_PIECES),
-    }),
+    body: contentOrderSchema.extend({ platform: platformSchema }),
   },
   'GET /growth/content/{lineId}': {
     summary: 'A piece with its brief and latest draft',

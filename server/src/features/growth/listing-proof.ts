@@ -1,4 +1,11 @@
 import type { PageFacts } from '@local-seo/audit/facts/page-facts';
+import {
+  allNodes,
+  isNode,
+  listOf,
+  parseJsonLd,
+  type DataNode,
+} from '@local-seo/audit/facts/structured-data';
 import type { Findings } from '@local-seo/core/api/growth';
 import { sameAddress } from '@local-seo/core/business-details/address';
 import { findAddress } from '@local-seo/core/business-details/find-address';
@@ -8,47 +15,36 @@ import type { ListingDetails } from '@local-seo/core/growth-forms';
 
 const MAX_TEXT = 200_000;
 
-type Node = Record<string, unknown>;
-const isNode = (value: unknown): value is Node => typeof value === 'object' && value !== null;
-const texts = (value: unknown) =>
-  [value]
-    .flat()
-    .flatMap((one) =>
-      typeof one === 'number' || (typeof one === 'string' && one) ? [String(one)] : [],
+/** The things in structured data that have a name, and an address or a phone number. */
+const businessesIn = ({ jsonLd }: PageFacts) =>
+  jsonLd
+    .flatMap((source) => allNodes(parseJsonLd(source).value))
+    .filter((node) => node.name && (node.address ?? node.telephone))
+    .slice(0, 100);
+
+const texts = (node: DataNode, ...properties: string[]) =>
+  properties
+    .flatMap((property) => listOf(node[property]))
+    .flatMap((value) =>
+      typeof value === 'string' || typeof value === 'number' ? `${value}`.trim() || [] : [],
     );
 
-/** The things in structured data that have a name, and an address or a phone number. */
-function businessesIn({ jsonLd }: PageFacts) {
-  const businesses: Node[] = [];
-  for (const source of jsonLd) {
-    try {
-      JSON.parse(source, (_, value: unknown) => {
-        if (isNode(value) && value.name && (value.address ?? value.telephone))
-          businesses.push(value);
-        return value;
-      });
-    } catch {
-      // The page's text is read instead.
-    }
-  }
-  return businesses.slice(0, 100);
+function streetAddressOf(business: DataNode) {
+  const [address] = listOf(business.address);
+  if (!isNode(address)) return texts(business, 'address').find((text) => /\d.*\p{L}/u.test(text));
+  if (texts(address, 'streetAddress').length === 0) return undefined;
+  return texts(address, 'streetAddress', 'addressLocality', 'addressRegion', 'postalCode').join(
+    ', ',
+  );
 }
 
-function streetAddressOf({ address }: Node) {
-  const [first] = [address].flat();
-  if (!isNode(first)) return texts(first).find((text) => /\d.*\p{L}/u.test(text));
-  const { streetAddress, addressLocality, addressRegion, postalCode } = first;
-  if (texts(streetAddress).length === 0) return undefined;
-  return [streetAddress, addressLocality, addressRegion, postalCode].flatMap(texts).join(', ');
-}
-
-function fromData(business: Node, details: ListingDetails, country: string | null): Findings {
+function fromData(business: DataNode, details: ListingDetails, country: string | null): Findings {
   const value = streetAddressOf(business);
   const same = !details.hideAddress && sameAddress(details.address, value ?? '', country);
   return {
-    name: findName(texts(business.name), details.name),
+    name: findName(texts(business, 'name'), details.name),
     address: value ? { value, same } : null,
-    phone: findPhone(texts(business.telephone), details.phone, country),
+    phone: findPhone(texts(business, 'telephone'), details.phone, country),
   };
 }
 
