@@ -74,3 +74,6 @@ export const consistencyOf = ({ live = 0, mismatch = 0 }: Counts) =>
 /** Google's spam policy asks for one of these on a paid link. */
 export const isMarkedAsPaid = (rel: string[]) =>
   rel.includes('sponsored') || rel.includes('nofollow');
+
+/** One page goes by several addresses: with and without `https`, `www` and a last slash. */
+export const shortAddress = (url: string) => url.replace(/^https?:\/\/(www\.)?|\/$/g, '');

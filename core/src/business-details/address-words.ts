@@ -5,46 +5,77 @@ export const streetTypes = spellings(`st street str saint, rd road, ave avenue a
   cres crescent cr, cl close, cir circle, pkwy parkway pky, hwy highway, fwy freeway, expy expressway,
   tpke turnpike, trl trail, way wy, pde parade, cct circuit, esp esplanade, gdns gardens, gr grove grv,
   plz plaza, aly alley, rte route rt, xing crossing, mews, row, walk, quay, loop, pike, broadway bway,
-  rue, ch chemin`);
+  rue, ch chemin, cswy causeway, cv cove, mall`);
 
-const otherWords =
-  spellings(`n north, s south, e east est, w west ouest, ne northeast, nw northwest,
-  se southeast, sw southwest, mt mount, ft fort, pt point, hts heights, ctr center centre, pk park,
-  ste sainte, jr junior, gt great, ind industrial, e estate, hse house, spgs springs, bch beach,
-  upon on, 1 first one, 2 second two, 3 third three, 4 fourth four, 5 fifth five, 6 sixth six,
-  7 seventh seven, 8 eighth eight, 9 ninth nine, 10 tenth ten, 11 eleventh, 12 twelfth`);
+export const directions =
+  spellings(`n north nth nord, s south sth sud, e east est estate, w west ouest o,
+  ne northeast, nw northwest, se southeast, sw southwest`);
+
+const otherWords = spellings(`mt mount, ft fort, pt point, hts heights, ctr center centre, pk park,
+  ste sainte, jr junior, gt great, ind industrial, hse house, spgs springs, bch beach, bus business,
+  on upon, 1 first one, 2 second two, 3 third three, 4 fourth four, 5 fifth five, 6 sixth six,
+  7 seventh seven, 8 eighth eight, 9 ninth nine, 10 tenth ten, 11 eleventh, 12 twelfth,
+  13 thirteenth, 14 fourteenth, 15 fifteenth, 16 sixteenth, 17 seventeenth, 18 eighteenth,
+  19 nineteenth, 20 twentieth`);
+
+const tens = ['twenty', 'thirty', 'forty', 'fifty', 'sixty', 'seventy', 'eighty', 'ninety'];
+
+const phrases: [RegExp, string][] = [
+  [/(?<=\d)(st|nd|rd|th)\b|\bthe\b/g, ' '],
+  [/\b(north|south)[ -](east|west)\b/g, '$1$2'],
+  [/\bus\W+(highway|hwy|route|rte?)\b/g, 'us'],
+  [/\bstate (highway|hwy|route|rte?|road|rd)\b/g, 'sr'],
+  [/\b(county|co)\W+(road|rd)\b/g, 'cr'],
+  [/\binterstate\b/g, 'i'],
+  [/\bmartin luther king\b/g, 'mlk'],
+  [/\bnew york city\b|\bnyc\b/g, 'new york'],
+];
 
 /** The words of an address, each in one spelling. */
-export const addressWords = (text: string) =>
-  wordsOf(
-    fold(text)
-      .replace(/(?<=\d)(st|nd|rd|th)\b/g, '')
-      .replace(/\b(north|south)[ -](east|west)\b/g, '$1$2'),
-  ).map((word) => streetTypes.get(word) ?? otherWords.get(word) ?? word);
+export function addressWords(text: string) {
+  const plain = phrases
+    .reduce((rest, [phrase, spelling]) => rest.replace(phrase, spelling), fold(text))
+    .replace(
+      new RegExp(`\\b(${tens.join('|')})[ -](\\w+)`, 'g'),
+      (whole, ten: string, one: string) =>
+        otherWords.get(one)?.length === 1
+          ? `${tens.indexOf(ten) + 2}${otherWords.get(one)}`
+          : whole,
+    );
+  return wordsOf(plain).map(
+    (word) => streetTypes.get(word) ?? directions.get(word) ?? otherWords.get(word) ?? word,
+  );
+}
+
+/** Words run together, so that spacing does not matter. "1 23rd St" stays apart from "12 3rd St". */
+export const joinWords = (words: string[]) =>
+  words.map((word) => word.replace(/\d$/, '$&:')).join('');
+
+export const key = (text: string) => joinWords(addressWords(text));
 
 const regions: Record<string, string> = {
-  US: `AL Alabama, AK Alaska, AZ Arizona, AR Arkansas, CA California, CO Colorado, CT Connecticut,
-    DE Delaware, DC District of Columbia, FL Florida, GA Georgia, HI Hawaii, ID Idaho, IL Illinois,
-    IN Indiana, IA Iowa, KS Kansas, KY Kentucky, LA Louisiana, ME Maine, MD Maryland,
-    MA Massachusetts, MI Michigan, MN Minnesota, MS Mississippi, MO Missouri, MT Montana, NE Nebraska,
-    NV Nevada, NH New Hampshire, NJ New Jersey, NM New Mexico, NY New York, NC North Carolina,
-    ND North Dakota, OH Ohio, OK Oklahoma, OR Oregon, PA Pennsylvania, PR Puerto Rico,
-    RI Rhode Island, SC South Carolina, SD South Dakota, TN Tennessee, TX Texas, UT Utah, VT Vermont,
-    VA Virginia, WA Washington, WV West Virginia, WI Wisconsin, WY Wyoming`,
-  CA: `AB Alberta, BC British Columbia, MB Manitoba, NB New Brunswick, NL Newfoundland and Labrador,
-    NS Nova Scotia, NT Northwest Territories, NU Nunavut, ON Ontario, PE Prince Edward Island,
-    QC Quebec, SK Saskatchewan, YT Yukon`,
-  AU: `ACT Australian Capital Territory, NSW New South Wales, NT Northern Territory, QLD Queensland,
-    SA South Australia, TAS Tasmania, VIC Victoria, WA Western Australia`,
+  US: `AL/Alabama/Ala, AK/Alaska, AZ/Arizona/Ariz, AR/Arkansas/Ark, CA/California/Calif,
+    CO/Colorado/Colo, CT/Connecticut/Conn, DE/Delaware/Del, DC/District of Columbia, FL/Florida/Fla,
+    GA/Georgia, HI/Hawaii, ID/Idaho, IL/Illinois/Ill, IN/Indiana/Ind, IA/Iowa, KS/Kansas/Kan,
+    KY/Kentucky, LA/Louisiana, ME/Maine, MD/Maryland, MA/Massachusetts/Mass, MI/Michigan/Mich,
+    MN/Minnesota/Minn, MS/Mississippi/Miss, MO/Missouri, MT/Montana/Mont, NE/Nebraska/Neb,
+    NV/Nevada/Nev, NH/New Hampshire, NJ/New Jersey, NM/New Mexico, NY/New York, NC/North Carolina,
+    ND/North Dakota, OH/Ohio, OK/Oklahoma/Okla, OR/Oregon/Ore, PA/Pennsylvania/Penn, PR/Puerto Rico,
+    RI/Rhode Island, SC/South Carolina, SD/South Dakota, TN/Tennessee/Tenn, TX/Texas/Tex, UT/Utah,
+    VT/Vermont, VA/Virginia, WA/Washington/Wash, WV/West Virginia/W Va, WI/Wisconsin/Wis, WY/Wyoming/Wyo`,
+  CA: `AB/Alberta/Alta, BC/British Columbia, MB/Manitoba/Man, NB/New Brunswick,
+    NL/Newfoundland and Labrador/Newfoundland/Nfld, NS/Nova Scotia, NT/Northwest Territories/NWT,
+    NU/Nunavut, ON/Ontario/Ont, PE/Prince Edward Island/PEI, QC/Quebec/Que/PQ, SK/Saskatchewan/Sask,
+    YT/Yukon`,
+  AU: `ACT/Australian Capital Territory, NSW/New South Wales, NT/Northern Territory, QLD/Queensland,
+    SA/South Australia, TAS/Tasmania, VIC/Victoria, WA/Western Australia`,
 };
 
-const key = (text: string) => addressWords(text).join('');
-
-/** For each of a country's states or provinces, its code and its name, with their spaces removed. */
+/** For each of a country's states or provinces, the keys of its names. */
 export const regionNames = new Map(
   Object.entries(regions).map(([country, list]) => [
     country,
-    list.split(/,\s+/).map((entry) => entry.split(/ (.+)/, 2).map(key)),
+    list.split(',').map((entry) => entry.split('/').map(key)),
   ]),
 );
 
@@ -68,7 +99,8 @@ export const postalCodePattern = (country: string | null) =>
   String.raw`\b(?:${postalCodes[country ?? ''] ?? String.raw`\d{4,6}`})\b`;
 
 const unitId = String.raw`(?:[a-z]-?)?\d+(?:-?[a-z]\b|-\d+)?|[a-z]\b`;
-const unitNames = 'suite|ste|unit|apt|apartment|flat|shop|room|rm|office|bureau|space|spc|studio';
+const unitNames =
+  'suites?|ste|units?|apt|apartment|flat|shop|room|rm|office|bureau|local|space|spc|studio|bay(?= \\d)';
 
 /** Each kind of part of a building, and the patterns that capture which one it is. */
 export const subpremises = {
@@ -78,5 +110,7 @@ export const subpremises = {
   ],
   building: [String.raw`\b(?:building|bldg|block)\.? (${unitId})`],
   box: [String.raw`\b(?:g?p\.? ?o\.? ?|post office )?box #?(\d+)`],
-  unit: [String.raw`(?:\b(?:${unitNames})(?![a-z])\.? ?(?:#|no\.? )?|#|\bu(?=\d)) ?(${unitId})`],
+  unit: [
+    String.raw`(?:\b(?:${unitNames})(?![a-z])\.? ?(?:#|no\.? )?|#|\bu(?=\d)|(?<=\d.{3,60}, ?)no\. ?(?=\d+,|\d+$)) ?(${unitId})`,
+  ],
 };

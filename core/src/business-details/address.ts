@@ -2,62 +2,120 @@ import type { PostalAddress } from '../profile';
 import {
   addressWords,
   countryNames,
+  directions,
+  joinWords,
+  key,
   postalCodePattern,
   regionNames,
+  streetTypes,
   subpremises,
 } from './address-words';
 
-const key = (text: string) => addressWords(text).join('');
+const MAX_LENGTH = 300;
+const COMMA = ',';
 
-const postalKey = (code: string, country: string | null) => {
-  const plain = code.replace(/\W/g, '').toUpperCase();
-  return country === 'US' ? plain.slice(0, 5) : plain;
-};
+/** "4/12 Smith St" is unit 4 of number 12, as is "4-12 Smith St" in Canada. */
+function splitUnitFromNumber(address: string, country: string | null) {
+  const joined =
+    /(^|, ?|[a-z#] ?)([a-z]?\d+[a-z]?) ?([-–/]) ?(?=\d+[a-z]?\b(?:[-–]\d+)?,? ([^\s,]+))/i;
+  return address.replace(
+    joined,
+    (whole, before: string, id: string, mark: string, next: string) => {
+      // "815 - 17 Ave" is a number on a numbered avenue.
+      const isDash = country === 'CA' && !/^(ave?|avenue|street)$/i.test(next.replace('.', ''));
+      const isNamed = /[a-z#]/i.test(before) || /^l\d/i.test(id);
+      const isSlash = mark === '/' && (isNamed || country === 'AU');
+      if (!isDash && !isSlash) return whole;
+      return isNamed ? `${before}${id}, ` : `, #${id}, `;
+    },
+  );
+}
 
-/** Takes the suite, floor and the like out of an address, wherever they were written. */
-function takeSubpremises(address: string, country: string | null) {
+/** An address's words and commas, without its suite, floor and the like, wherever they stood. */
+function read(address: string, country: string | null) {
   const parts: string[] = [];
-  const take = (kind: string) => (_: string, id: string) => {
-    parts.push(`${kind} ${key(id)}`);
-    return ',';
-  };
-  // "4/12 Smith St" is unit 4 of number 12, as is "4-12 Smith St" in Canada.
-  const joined = country === 'CA' ? '[-/–]' : '/';
-  let rest = address.replace(
-    new RegExp(String.raw`(^|, ?|[a-z#] ?)(\d+[a-z]?) ?${joined} ?(?=\d+[a-z]?\b)(?!2 )`, 'i'),
-    (_, before: string, id: string) => (/[a-z#]/i.test(before) ? `${before}${id}, ` : `, #${id}, `),
-  );
+  let rest = splitUnitFromNumber(address.replace(/^no\.? ?(?=\d)/i, ''), country);
   for (const [kind, patterns] of Object.entries(subpremises)) {
-    for (const pattern of patterns) rest = rest.replace(new RegExp(pattern, 'gi'), take(kind));
+    for (const pattern of patterns) {
+      rest = rest.replace(new RegExp(pattern, 'gi'), (_, id: string) => {
+        parts.push(`${kind} ${key(id).replace(/^g$/, 'ground')}`);
+        return COMMA;
+      });
+    }
   }
-  return { parts: parts.sort().join(), rest };
+  const segments = rest.replace(/(?<=(?:^|,) ?\d+[a-z]?),/i, '').split(/[,\n|·•]/);
+  return {
+    parts: parts.sort().join(),
+    segments: segments.map(addressWords).filter(({ length }) => length),
+  };
 }
 
-/** The last one, and never at the start, where a house number can look like it. */
-function takePostalCode(address: string, country: string | null) {
-  const pattern = new RegExp(
-    String.raw`(?<=[a-z].*)(?<!(?:#|box|suite|ste\.?|unit) ?)${postalCodePattern(country)}(?=\D*$)`,
-    'i',
-  );
-  const [code] = pattern.exec(address) ?? [];
-  return { code, rest: address.replace(pattern, ',') };
+/** Takes the postal code out, and says whether it is this one. Null when either side lacks it. */
+function takePostalCode(
+  { lines, postalCode }: PostalAddress,
+  written: string,
+  country: string | null,
+) {
+  const outward = country === 'GB' ? String.raw`|\b[A-Z]{1,2}\d[A-Z\d]?\b(?=\W*(?:UK\W*)?$)` : '';
+  const pattern = `(?<=[a-z].*)(?<!(?:#|box|suite|ste\\.?|unit) ?)(?:${postalCodePattern(country)}(?=\\D*$)${outward})`;
+  const match = new RegExp(pattern, 'i').exec(written);
+  const [code = ''] = match ?? [];
+  const isHouseNumber =
+    code !== postalCode && lines.some((line) => line.split(/\W/).includes(code));
+  if (!match || isHouseNumber) return { rest: written, same: null };
+  const plain = (text: string) =>
+    text
+      .replace(/\W/g, '')
+      .toUpperCase()
+      .slice(0, country === 'US' ? 5 : 10);
+  const ours = plain(postalCode ?? '');
+  return {
+    rest: `${written.slice(0, match.index)},${written.slice(match.index + code.length)}`,
+    same: ours
+      ? plain(code) === ours || (country === 'GB' && plain(code) === ours.slice(0, -3))
+      : null,
+  };
 }
 
-/** The words between commas. Numbers keep a mark, so that "1 23rd St" is not "12 3rd St". */
-const segmentsOf = (text: string) =>
-  text
-    .split(/[,\n|·•]/)
-    .map((segment) => addressWords(segment).map((word) => word.replace(/\d$/, '$&:')))
-    .map((words) => words.join(''))
-    .filter(Boolean);
+/** "1234 Rue Peel Ouest" is also "1234 Peel St W". */
+function spellingsOfLine(words: string[]) {
+  const [number = '', type = '', ...name] = words;
+  if (!streetTypes.has(type) || type === 'st' || name.length === 0) return [joinWords(words)];
+  const direction = directions.has(name.at(-1) ?? '') ? name.splice(-1) : [];
+  return [words, [number, ...name, type === 'rue' ? 'st' : type, ...direction]].map(joinWords);
+}
 
-/** Whether the segments hold nothing but the given names, each at most once and in order. */
-function madeOf(text: string, names: string[][]): boolean {
-  const [spellings, ...later] = names;
-  if (!spellings) return text === '';
-  return ['', ...spellings].some(
-    (name) => text.startsWith(name) && madeOf(text.slice(name.length), later),
-  );
+interface Part {
+  spellings: string[];
+  isNeeded?: boolean;
+  /** Whether a name that we do not know may stand before it, such as a district or a building. */
+  allowsOther?: boolean;
+}
+
+/** What follows a spelling at the start of the words. */
+function after(words: string[], spelling: string) {
+  let taken = '';
+  for (const [index, word] of words.entries()) {
+    if (word !== COMMA) taken += joinWords([word]);
+    if (taken === spelling) return words.slice(index + 1);
+    if (!spelling.startsWith(taken)) break;
+  }
+  return null;
+}
+
+/** Whether the words are the parts, in order, and nothing else. */
+function fits(words: string[], parts: Part[], isHarmless: (name: string[]) => boolean): boolean {
+  const [part, ...later] = parts;
+  if (!part) return words.every((word) => word === COMMA);
+  const rests = part.spellings
+    .flatMap((spelling) => [after(words, spelling)])
+    .filter((rest) => rest !== null);
+  if (!part.isNeeded) rests.push(words);
+  if (rests.some((rest) => fits(rest, later, isHarmless))) return true;
+  const end = words.indexOf(COMMA, 1);
+  const canSkip =
+    part.allowsOther && words[0] === COMMA && end > 0 && isHarmless(words.slice(1, end));
+  return !!canSkip && fits(words.slice(end), parts, isHarmless);
 }
 
 /**
@@ -66,42 +124,58 @@ function madeOf(text: string, names: string[][]): boolean {
  * number, street, suite, town, region or postal code does, and so does a missing suite.
  */
 export function sameAddress(address: PostalAddress, written: string, country: string | null) {
-  const { code, rest } = takePostalCode(written.replace(/[^\S\n]+/g, ' ').slice(0, 300), country);
-  const hasBothCodes = code !== undefined && address.postalCode !== null;
-  if (hasBothCodes && postalKey(code, country) !== postalKey(address.postalCode ?? '', country)) {
-    return false;
-  }
-  const wanted = takeSubpremises(address.lines.join(', '), country);
-  const found = takeSubpremises(rest, country);
-  if (wanted.parts !== found.parts) return false;
-
-  const lines = segmentsOf(wanted.rest.replace(/(?<=^\W*\d+[a-z]?),/i, ''));
-  const numbered = lines.filter((line) => /\d/.test(line));
-  const street = (numbered.length > 0 ? numbered : lines).join('');
-  const segments = segmentsOf(found.rest);
-  const at = segments.findIndex((_, index) => {
-    const from = segments.slice(index).join('');
-    return [street, lines.join('')].some((start) => from.startsWith(start));
-  });
-  if (at < 0 || segments.slice(0, at).some((segment) => /\d/.test(segment))) return false;
-
-  const whole = segments.slice(at).join('');
-  const tail = whole.slice((whole.startsWith(lines.join('')) ? lines.join('') : street).length);
-  const town = segmentsOf(address.town ?? '');
-  const region = key(address.region ?? '');
-  const names = [
-    ...lines.filter((line) => !street.includes(line)).map((line) => [line]),
-    town,
-    regionNames.get(country ?? '')?.find((spellings) => spellings.includes(region)) ?? [region],
-    countryNames.get(country ?? '') ?? [],
-  ];
-  if (madeOf(tail, names)) return true;
-
-  // British addresses come with or without a district and a county.
-  const later = segments.filter((_, index) => segments.slice(index).join('').length <= tail.length);
-  const endsCleanly = later.join('') === tail || town.some((name) => tail.startsWith(name));
-  const isPlaced = town.some(
-    (name) => later.includes(name) || (hasBothCodes && tail.includes(name)),
+  const code = takePostalCode(
+    address,
+    written
+      .replace(/[^\S\n]+/g, ' ')
+      .trim()
+      .slice(0, MAX_LENGTH),
+    country,
   );
-  return country === 'GB' && endsCleanly && isPlaced && !/\d/.test(tail);
+  const wanted = read(address.lines.join(', '), country);
+  const found = read(code.rest, country);
+  if (code.same === false || wanted.parts !== found.parts) return false;
+
+  const regions = regionNames.get(country ?? '') ?? [];
+  const region = key(address.region ?? '');
+  const elsewhere = new Set([...regions, ...countryNames.values()].flat());
+  const isHarmless = (name: string[]) =>
+    !elsewhere.has(joinWords(name)) &&
+    !name.some((word) => /\d/.test(word)) &&
+    !name.every((word) => directions.has(word));
+  const isNoStreet = (name: string[]) => isHarmless(name) && !streetTypes.has(name.at(-1) ?? '');
+  const words = [COMMA, ...found.segments.flatMap((segment) => [...segment, COMMA])];
+  const numbered = wanted.segments.map((line) => line.some((word) => /\d/.test(word)));
+  const hasNumber = numbered.includes(true);
+  const town = [key(address.town ?? '')].filter(Boolean);
+
+  // Unknown names are harmless only beside our town, and where it cannot be a namesake.
+  const fitsWith = (anchor: number, allowsOther: boolean) =>
+    fits(
+      words,
+      [
+        ...wanted.segments.map((line, index) => ({
+          spellings: spellingsOfLine(line),
+          isNeeded: numbered[index] || index === anchor,
+          allowsOther: hasNumber && index === 0,
+        })),
+        { spellings: town, isNeeded: allowsOther, allowsOther },
+        {
+          spellings: regions.find((names) => names.includes(region)) ?? [region].filter(Boolean),
+          allowsOther,
+        },
+        { spellings: countryNames.get(country ?? '') ?? [] },
+        { spellings: countryNames.get(country ?? '') ?? [] },
+      ],
+      hasNumber ? isHarmless : isNoStreet,
+    );
+  // Without a house number, a unit is placed by any of its lines, and a house by its name.
+  const anchors =
+    hasNumber || wanted.segments.length === 0
+      ? [-1]
+      : wanted.parts
+        ? [...wanted.segments.keys()]
+        : [0];
+  const isPlaced = code.same === true || country === 'GB';
+  return anchors.some((anchor) => fitsWith(anchor, false) || (isPlaced && fitsWith(anchor, true)));
 }

@@ -17,7 +17,8 @@ const street = new RegExp(
     String.raw`(?: (?:[ns][ew]?|[ew]|north|south|east|west)\b\.?)?(?:[,\s]{1,2}${subpremise}){0,3}`,
   'iu',
 );
-const places = /^(?:, ?\p{Lu}[\p{L}.'’-]*(?: \p{Lu}[\p{L}.'’-]*){0,3}){0,2}/u;
+const place = String.raw`\p{Lu}[\p{L}.'’-]*(?: \p{Lu}[\p{L}.'’-]*){0,3}`;
+const places = new RegExp(String.raw`^[ \n]${place},? [A-Z]{2,3}\b|^(?:, ?${place}){0,2}`, 'u');
 const phoneOrSentence = /\d{3}[-. )]+\d{3}[-. ]\d{3}|[:!?@]|\b(?:call|phone|tel|open|or|at)\s/;
 
 /** Where an address that goes on like this ends: at its postal code, else after its town. */

@@ -21,7 +21,8 @@ export const fold = (text: string) =>
     .replace(/\p{M}|['’‘`]|\p{Cf}/gu, '')
     .toLowerCase()
     .replace(/(?<=\b\p{L})\.(?=\p{L}\b)/gu, '')
-    .replace(/&amp;|[&+]/g, ' and ');
+    .replace(/&amp;|&| \+ /g, ' and ')
+    .replaceAll('+', ' plus ');
 
 export const wordsOf = (folded: string) => folded.match(/\p{L}+|\d+/gu) ?? [];
 

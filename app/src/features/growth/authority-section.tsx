@@ -1,6 +1,5 @@
 import type { Backlink, WorkOrder } from '@local-seo/core/api/growth';
-import { isMarkedAsPaid } from '@local-seo/core/growth';
-import { siteLabel } from '@local-seo/core/sites';
+import { isMarkedAsPaid, shortAddress } from '@local-seo/core/growth';
 import { useState } from 'react';
 
 import { formatDay, formatNumber } from '../../platform/format';
@@ -83,7 +82,7 @@ function LinkRow({ link, stopped }: { link: Backlink; stopped: boolean }) {
         </Row>
       )}
       <Row wrap gap={12} align="flex-start">
-        <Fact label="Target" width={200} value={siteLabel(targetUrl)} />
+        <Fact label="Target" width={200} value={shortAddress(targetUrl)} />
         <Fact label="Anchor" value={anchor ?? '–'} />
         <Fact label="rel" value={rel ? rel.join(' ') || 'none' : '–'} />
         <Fact

@@ -1,6 +1,5 @@
 import type { ContentItem, WorkOrder } from '@local-seo/core/api/growth';
-import { contentKindNames } from '@local-seo/core/growth';
-import { siteLabel } from '@local-seo/core/sites';
+import { contentKindNames, shortAddress } from '@local-seo/core/growth';
 
 import { go } from '../../navigation/go';
 import { formatDay } from '../../platform/format';
@@ -38,7 +37,7 @@ export const ContentSection = ({ orders }: { orders: WorkOrder[] }) => (
             <Stack gap={4} style={{ marginTop: 4 }}>
               {!!item.url && (
                 <Text variant="label" tone="muted" numberOfLines={1}>
-                  {siteLabel(item.url)}
+                  {shortAddress(item.url)}
                 </Text>
               )}
               <StateBadge state={item.state} isStopped={isStopped(orders, item)} />

@@ -1,3 +1,4 @@
+import { shortAddress } from '@local-seo/core/growth';
 import { describeAddress, type ListingDetails } from '@local-seo/core/growth-forms';
 import { formatHours } from '@local-seo/core/opening-hours';
 
@@ -28,7 +29,7 @@ export const DetailFacts = ({ details }: { details: ListingDetails }) => (
   <Row wrap gap={12} align="flex-start">
     <Fact label="Address" width={260} value={describeAddress(details)} />
     <Fact label="Phone" value={details.phone || 'Missing'} />
-    <Fact label="Website" value={details.website.replace(/^https?:\/\/|\/$/g, '') || 'None'} />
+    <Fact label="Website" value={shortAddress(details.website) || 'None'} />
     <Fact label="Hours" width={260} value={formatHours(details.hours)} />
   </Row>
 );

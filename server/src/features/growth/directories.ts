@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { parseSiteAddress } from '@local-seo/core/audit-address';
 import { directoryCategories, EVERYWHERE } from '@local-seo/core/directories';
 import { AppError, found } from '@local-seo/core/errors';
-import { siteLabel } from '@local-seo/core/sites';
+import { shortAddress } from '@local-seo/core/growth';
 import { and, eq, ne } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -19,7 +19,7 @@ const isCountry = (code: string) =>
 
 function domainOf(typed: string) {
   const address = parseSiteAddress(typed);
-  return address.ok ? siteLabel(address.url) : '';
+  return address.ok ? shortAddress(address.url) : '';
 }
 
 const directorySchema = z.object({

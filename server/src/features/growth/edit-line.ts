@@ -22,6 +22,7 @@ import {
 } from './cells';
 import { columnsOf, editableValue, type EditableKey } from './columns';
 import type { Line } from './schema';
+import { sourceOf } from './shown-line';
 
 export type Edits = Partial<Record<string, string>>;
 
@@ -139,7 +140,13 @@ export function editLine(before: Line, edits: Edits, context: EditContext) {
   if (isNewUrl) Object.assign(line, unproven);
   // An attestation is of one page.
   if (isNewUrl && line.attestedAt === before.attestedAt) line.attestedAt = null;
-  if (isNewUrl && before.url && line.deliveredOn === before.deliveredOn) line.deliveredOn = null;
+  if (isNewUrl && before.url) {
+    // What was said of the page that is replaced goes with it, unless this edit says it anew.
+    const isElsewhere = sourceOf(line) !== sourceOf(before);
+    if (line.deliveredOn === before.deliveredOn) line.deliveredOn = null;
+    if (product === 'authority' && line.title === before.title) line.title = '';
+    if (isElsewhere && line.rating === before.rating) line.rating = null;
+  }
   if (line.draft !== before.draft) line.revision++;
   if (line.rating !== before.rating && line.ratedOn === before.ratedOn) line.ratedOn = today;
   if (line.rating === null) line.ratedOn = null;

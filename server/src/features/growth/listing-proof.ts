@@ -1,11 +1,6 @@
 import type { PageFacts } from '@local-seo/audit/facts/page-facts';
-import {
-  allNodes,
-  isNode,
-  listOf,
-  parseJsonLd,
-  type DataNode,
-} from '@local-seo/audit/facts/structured-data';
+import { parseJsonLd } from '@local-seo/audit/facts/structured-data';
+import { markedBusinesses, type MarkedBusiness } from '@local-seo/audit/local/local-business';
 import type { Findings } from '@local-seo/core/api/growth';
 import { sameAddress } from '@local-seo/core/business-details/address';
 import { findAddress } from '@local-seo/core/business-details/find-address';
@@ -15,37 +10,36 @@ import type { ListingDetails } from '@local-seo/core/growth-forms';
 
 const MAX_TEXT = 200_000;
 
-/** The things in structured data that have a name, and an address or a phone number. */
-const businessesIn = ({ jsonLd }: PageFacts) =>
-  jsonLd
-    .flatMap((source) => allNodes(parseJsonLd(source).value))
-    .filter((node) => node.name && (node.address ?? node.telephone))
-    .slice(0, 100);
-
-const texts = (node: DataNode, ...properties: string[]) =>
-  properties
-    .flatMap((property) => listOf(node[property]))
-    .flatMap((value) =>
-      typeof value === 'string' || typeof value === 'number' ? `${value}`.trim() || [] : [],
-    );
-
-function streetAddressOf(business: DataNode) {
-  const [address] = listOf(business.address);
-  if (!isNode(address)) return texts(business, 'address').find((text) => /\d.*\p{L}/u.test(text));
-  if (texts(address, 'streetAddress').length === 0) return undefined;
-  return texts(address, 'streetAddress', 'addressLocality', 'addressRegion', 'postalCode').join(
-    ', ',
-  );
-}
-
-function fromData(business: DataNode, details: ListingDetails, country: string | null): Findings {
-  const value = streetAddressOf(business);
+function fromData(
+  business: MarkedBusiness,
+  details: ListingDetails,
+  country: string | null,
+): Findings {
+  const { name, address: value, phones } = business;
   const same = !details.hideAddress && sameAddress(details.address, value ?? '', country);
   return {
-    name: findName(texts(business, 'name'), details.name),
-    address: value ? { value, same } : null,
-    phone: findPhone(texts(business, 'telephone'), details.phone, country),
+    name: findName(name ? [name] : [], details.name),
+    address: value && (!details.hideAddress || /^\d/.test(value)) ? { value, same } : null,
+    phone: findPhone(phones, details.phone, country),
   };
+}
+
+/** From the main heading, else from lesser ones or the title. Directories often add the town. */
+function headingName({ headings, title }: PageFacts, { name, address }: ListingDetails) {
+  const at = (level: number) => headings.flatMap((one) => (one.level === level && one.text) || []);
+  const candidates = at(1).length > 0 ? at(1) : [...at(2), ...(title?.split(/ [-|–—·:] /) ?? [])];
+  const withoutTown = (text: string) => {
+    const place = address.town ? text.lastIndexOf(address.town) : -1;
+    return place > 0 ? /^(.+?)(?: in | [-|–—·] |, )$/.exec(text.slice(0, place))?.[1] : undefined;
+  };
+  return findName([...candidates, ...candidates.flatMap((text) => withoutTown(text) ?? [])], name);
+}
+
+/** The hidden address is not stored, so any street beside the business's name is taken for it. */
+function exposedAddress(text: string, { name, address }: ListingDetails, country: string | null) {
+  const start = text.toLowerCase().indexOf(name.toLowerCase());
+  const finding = start < 0 ? null : findAddress(text.slice(start, start + 250), address, country);
+  return finding && { ...finding, same: false };
 }
 
 /** Menus and footers hold the directory's own details, so they can confirm but never contradict. */
@@ -60,23 +54,12 @@ function fromText(facts: PageFacts, details: ListingDetails, country: string | n
     const anywhere = own ?? look(textOf(true));
     return own ?? (anywhere?.same ? anywhere : null);
   };
-  const main = facts.headings.filter(({ level, text }) => level === 1 && text);
-  const others = [
-    ...facts.headings.filter(({ level }) => level === 2).map(({ text }) => text),
-    ...(facts.title?.split(/ [-|–—·:] /) ?? []),
-  ];
-  const heading = findName(
-    main.map(({ text }) => text),
-    details.name,
-  );
-  const elsewhere = findName(others, details.name);
   const dialled = facts.links.flatMap(({ href }) => /^tel:([+\d\s().-]+)/i.exec(href)?.[1] ?? []);
   const linked = findPhone(dialled, details.phone, country);
   return {
-    name: elsewhere?.same ? elsewhere : (heading ?? elsewhere),
-    // A hidden address is not stored, so only structured data can show that it is exposed.
+    name: headingName(facts, details),
     address: details.hideAddress
-      ? null
+      ? exposedAddress(textOf(false), details, country)
       : find((text) => findAddress(text, details.address, country)),
     phone:
       find((text) => findPhone(phonesIn(text, country), details.phone, country)) ??
@@ -89,7 +72,8 @@ export const countSame = (findings: Findings) =>
 
 /** The name, address and phone that a listing shows: from structured data, else from its text. */
 export function readListing(facts: PageFacts, details: ListingDetails, country: string | null) {
-  const [data] = businessesIn(facts)
+  const [data] = markedBusinesses(facts.jsonLd.map(parseJsonLd))
+    .slice(0, 100)
     .map((business) => fromData(business, details, country))
     .filter((findings) => countSame(findings) > 0)
     .sort((a, b) => countSame(b) - countSame(a));

@@ -1,11 +1,11 @@
 import type { Backlink, ContentItem, Listing, WorkLine } from '@local-seo/core/api/growth';
+import { siteLabel } from '@local-seo/core/sites';
 
 import type { Line } from './schema';
 
 type Summary = Omit<Line, 'brief' | 'draft'>;
 
-export const sourceOf = ({ url }: Summary) =>
-  url ? new URL(url).host.replace(/^www\./, '') : null;
+export const sourceOf = ({ url }: Summary) => url && siteLabel(url);
 
 function shownLine(line: Summary): WorkLine {
   const { id, orderId, state, title, url, deliveredOn, note, reply } = line;

@@ -1,9 +1,8 @@
 // What a fetched page proves about a line.
 import { visibleText, type PageFacts } from '@local-seo/audit/facts/page-facts';
 import { withoutTracking } from '@local-seo/core/audit-address';
-import type { GrowthProduct, ProofResult } from '@local-seo/core/growth';
+import { shortAddress, type GrowthProduct, type ProofResult } from '@local-seo/core/growth';
 import type { ListingDetails } from '@local-seo/core/growth-forms';
-import { siteLabel } from '@local-seo/core/sites';
 
 import { looseKey } from '../../platform/spreadsheet';
 import { countSame, readListing } from './listing-proof';
@@ -29,7 +28,7 @@ const BLOCKED = 'The site blocks automatic checks.';
 const challenge =
   /just a moment|attention required|access denied|captcha|are you (a )?(human|robot)|security check|checking your browser/i;
 
-const pageKey = (url: string) => siteLabel(withoutTracking(url)).replace(/\/\?/, '?');
+const pageKey = (url: string) => shortAddress(withoutTracking(url)).replace(/\/\?/, '?');
 
 function judgeListing(facts: PageFacts, { details, country }: Bought): Verdict {
   const findings = readListing(facts, details!, country);
