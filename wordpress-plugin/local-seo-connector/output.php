@@ -17,10 +17,10 @@ const HEAD_TAGS = array(
 );
 
 /** Lazy loaders keep the real address outside `src`. */
-const IMAGE_SOURCES = array( 'data-src', 'data-lazy-src', 'data-original', 'src' );
+const IMAGE_SOURCES = array( 'data-src', 'data-lazy-src', 'data-original', 'data-lazy', 'nitro-lazy-src', 'src' );
 
 function buffer_page(): void {
-	$url   = set_url_scheme( 'http://' . wp_unslash( ( $_SERVER['HTTP_HOST'] ?? '' ) . ( $_SERVER['REQUEST_URI'] ?? '/' ) ) );
+	$url   = preg_replace( '~(?<=[^/:])/.*~', '', home_url() ) . wp_unslash( $_SERVER['REQUEST_URI'] ?? '/' );
 	$fixes = read_fixes( $url );
 	if ( ! $fixes || is_404() || is_feed() ) {
 		return;

@@ -34,7 +34,7 @@ function noticeProgress(siteId: string, counts: Counts) {
 
 function pollInterval(counts: Counts = {}) {
   if (countOf(counts, 'applying', 'undoing') > 0) return 1500;
-  return countOf(counts, 'awaitingPayment', 'awaitingPublish') > 0 ? 4000 : false;
+  return countOf(counts, 'awaitingPayment', 'awaitingPublish') > 0 ? 3000 : false;
 }
 
 /** A site's fixes, kept fresh while any is under way. */

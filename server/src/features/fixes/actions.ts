@@ -4,14 +4,18 @@ import { and, eq, gt, isNotNull, ne, or, sql } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
 import type { Actor } from '../../platform/actor';
+import { anyOf } from '../../platform/database/columns';
 import type { Tx } from '../../platform/database/database';
 import { coveringOrder } from '../orders/selling';
+import { changeIssues } from '../sites/issue-state';
 import { findSite } from '../sites/lookup';
+import { issues } from '../sites/schema';
+import { lockSite } from '../sites/tally';
 import { recordActivity } from '../workspaces/activity';
 import { asAppError, openSite } from './connection';
 import { fetchLivePage, liveValues, wasAudited } from './live-page';
 import { fixes, isUnsettled, type FixRow } from './schema';
-import { canDrop, canUndo, launchFixes, moveFixes, unchanged } from './states';
+import { canDrop, canUndo, launchFixes, unchanged, wasPublished } from './states';
 
 const findFix = async (tx: Tx, fixId: string) =>
   found((await tx.select().from(fixes).where(eq(fixes.id, fixId)))[0], 'fix');
@@ -69,11 +73,11 @@ export const overwriteFix = (deps: Deps, actor: Actor, fixId: string) =>
 export const dropFix = (deps: Deps, actor: Actor, fixId: string) =>
   deps.db.tenant(actor, async (tx) => {
     const fix = await findFix(tx, fixId);
-    const [dropped] = canDrop(fix)
-      ? await moveFixes(deps, tx, fix.siteId, unchanged(fix), { state: 'undone' })
-      : [];
+    await lockSite(tx, fix.siteId);
+    const [dropped] = canDrop(fix) ? await tx.delete(fixes).where(unchanged(fix)).returning() : [];
     if (!dropped) throw new AppError('conflict', 'This fix has been started. Undo it instead.');
-    await tx.delete(fixes).where(eq(fixes.id, fixId));
+    const isFailed = and(anyOf(issues.id, fix.issueIds), eq(issues.state, 'failed'))!;
+    await changeIssues(tx, fix.siteId, isFailed, { state: 'open' });
   });
 
 async function findUndoable(tx: Tx, fixId: string) {
@@ -108,9 +112,7 @@ export async function undoFix(deps: Deps, actor: Actor, fixId: string, overwrite
   }
 
   await deps.db.tenant(actor, async (tx) => {
-    // A change that was never published is taken back without publishing anything.
-    const mayPublish = fix.verifiedAt !== null || fix.step === 'verify';
-    const change = { state: 'undoing', mayPublish } as const;
+    const change = { state: 'undoing', mayPublish: wasPublished(fix) } as const;
     const [moved] = await launchFixes(deps, tx, fix.siteId, unchanged(fix), change);
     if (!moved) throw new AppError('conflict');
     await recordActivity(deps, tx, actor, { kind: 'fix', summary: `undid a fix on ${site.label}` });

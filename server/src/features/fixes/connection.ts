@@ -24,7 +24,9 @@ export const cmsContext = ({ dispatcher, clock }: Deps, siteUrl: string): CmsCon
 const ofSite = (siteId: string) => eq(cmsConnections.siteId, siteId);
 
 function present({ type, endpoint, status, problem, abilities, testedAt }: Row): CmsConnection {
-  return { type, endpoint, status, problem, abilities, testedAt: testedAt.toISOString() };
+  // A webhook's address may carry a key of its own.
+  const address = endpoint.replace(/\?.*/, '');
+  return { type, endpoint: address, status, problem, abilities, testedAt: testedAt.toISOString() };
 }
 
 /** A site and, if it is connected, its CMS. */

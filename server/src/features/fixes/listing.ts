@@ -6,7 +6,7 @@ import type { Deps } from '../../deps';
 import type { Actor } from '../../platform/actor';
 import { findSite } from '../sites/lookup';
 import { fixes, type FixRow } from './schema';
-import { canDrop, canUndo } from './states';
+import { canDrop, canUndo, wasPublished } from './states';
 
 const PAGE_SIZE = 50;
 
@@ -22,7 +22,7 @@ const present = (fix: FixRow): Fix => ({
   state: fix.state,
   problem: fix.problem,
   mayPublish: fix.mayPublish,
-  undoPublishes: fix.startedIn === 'webflow' && fix.state !== 'awaitingPublish',
+  undoPublishes: fix.startedIn === 'webflow' && wasPublished(fix),
   canUndo: canUndo(fix),
   canDrop: canDrop(fix),
   createdAt: fix.createdAt.toISOString(),
@@ -41,7 +41,9 @@ export const listFixes = ({ db }: Deps, actor: Actor, siteId: string, filter: Fi
     await findSite(tx, siteId);
     const { issue, state, cursor } = filter;
     const ofSite = eq(fixes.siteId, siteId);
-    const isOlder = sql`(created_at, id) < (select created_at, id from fixes where id = ${cursor})`;
+    // Those chosen together are in order of page, hence the two directions.
+    const isLater = sql`exists (select from fixes last where last.id = ${cursor} and
+      (last.created_at, fixes.page_url, fixes.id) > (fixes.created_at, last.page_url, last.id))`;
     const rows = await tx
       .select()
       .from(fixes)
@@ -50,10 +52,10 @@ export const listFixes = ({ db }: Deps, actor: Actor, siteId: string, filter: Fi
           ofSite,
           issue ? arrayContains(fixes.issueIds, [issue]) : undefined,
           state && eq(fixes.state, state),
-          cursor ? isOlder : undefined,
+          cursor ? isLater : undefined,
         ),
       )
-      .orderBy(desc(fixes.createdAt), desc(fixes.id))
+      .orderBy(desc(fixes.createdAt), fixes.pageUrl, fixes.id)
       .limit(PAGE_SIZE + 1);
     const tallies = await tx
       .select({ state: fixes.state, total: count() })

@@ -24,25 +24,39 @@ export function showsFix(fix: FixRow, live: Live, decoratesTitles = false) {
 export const showsUndo = (fix: FixRow, live: Live) =>
   live.some((value) => wasAudited(fix, value)) || !live.includes(fix.liveValue ?? fix.after);
 
-/** Tries again later if that may help. Otherwise a fix fails, and an undo leaves it as it was. */
-export function afterError(fix: FixRow, { message, details }: CmsError, now: Date): FixChange {
-  const { retryAfterMs } = details;
-  const waiting = { state: fix.state, problem: message };
-  // Being told to wait is no failed attempt: Webflow publishes one page a minute.
-  if (retryAfterMs && now < later(fix.roundStartedAt, DAY)) {
-    return { ...waiting, dueAt: later(now, Math.min(retryAfterMs, DAY)) };
-  }
-  const delay = RETRY_DELAYS[fix.attempts];
-  if (retryAfterMs !== undefined && delay) {
-    return { ...waiting, attempts: fix.attempts + 1, dueAt: later(now, delay) };
-  }
-  if (fix.state !== 'undoing') return { state: 'failed', problem: message };
-  return { state: fix.verifiedAt ? 'fixed' : 'failed', problem: `Undo did not finish. ${message}` };
-}
-
 /** The owner may publish the page themselves at any time, so it is looked at ever less often. */
 export const awaitOwner = ({ attempts }: FixRow, now: Date): FixChange => ({
   state: 'awaitingPublish',
   attempts: attempts + 1,
   dueAt: later(now, Math.min(5 * MINUTE * 2 ** attempts, DAY)),
 });
+
+/** When to try again after an error, or null if that cannot help. */
+function retryAfter(fix: FixRow, { message, details }: CmsError, now: Date): FixChange | null {
+  const { retryAfterMs } = details;
+  if (retryAfterMs === undefined) return null;
+  const isUnpublished = fix.state !== 'undoing' && fix.step === 'publish';
+  if (isUnpublished && !fix.mayPublish) return awaitOwner(fix, now);
+  const state = isUnpublished
+    ? 'awaitingPublish'
+    : fix.state === 'undoing'
+      ? 'undoing'
+      : 'applying';
+  // Being told to wait is no failed attempt: Webflow publishes one page a minute.
+  if (retryAfterMs > 0 && now < later(fix.roundStartedAt, DAY)) {
+    return { state, dueAt: later(now, retryAfterMs) };
+  }
+  const delay = RETRY_DELAYS[fix.attempts];
+  // One miss is ordinary, and not worth showing.
+  const problem = fix.attempts > 0 ? message : null;
+  return delay ? { state, problem, attempts: fix.attempts + 1, dueAt: later(now, delay) } : null;
+}
+
+/** Tries again later if that may help. Otherwise a fix fails, and an undo leaves it as it was. */
+export function afterError(fix: FixRow, error: CmsError, now: Date): FixChange {
+  const retry = retryAfter(fix, error, now);
+  if (retry) return retry;
+  if (fix.state !== 'undoing') return { state: 'failed', problem: error.message };
+  const state = fix.reopenedAt ? 'reopened' : fix.verifiedAt ? 'fixed' : 'failed';
+  return { state, problem: `Undo did not finish. ${error.message}` };
+}

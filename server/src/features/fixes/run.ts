@@ -65,13 +65,13 @@ export async function sweepFixes(deps: Deps) {
 }
 
 /** The audit has reopened the issues already; this keeps their receipts truthful. */
-export async function markReopened({ db }: Deps, scope: SiteScope, issueIds: string[]) {
+export async function markReopened({ db, clock }: Deps, scope: SiteScope, issueIds: string[]) {
   if (issueIds.length === 0) return;
   const isBack = and(eq(fixes.state, 'fixed'), arrayOverlaps(fixes.issueIds, issueIds));
   await db.tenant(scope, (tx) =>
     tx
       .update(fixes)
-      .set({ state: 'reopened' })
+      .set({ state: 'reopened', reopenedAt: clock.now() })
       .where(and(eq(fixes.siteId, scope.siteId), isBack)),
   );
 }

@@ -75,6 +75,7 @@ export const fixes = pgTable(
     createdBy: byUser(),
     createdAt: instant().notNull(),
     verifiedAt: instant(),
+    reopenedAt: instant(),
     undoneAt: instant(),
   },
   (table) => [

@@ -72,3 +72,6 @@ export const canUndo = ({ isWritten, state }: FixRow) =>
 
 export const canDrop = ({ isWritten, state }: FixRow) =>
   state === 'needsConfirmation' || (!isWritten && ['awaitingPayment', 'failed'].includes(state));
+
+/** A change that was never published is taken back without publishing anything. */
+export const wasPublished = (fix: FixRow) => fix.verifiedAt !== null || fix.step === 'verify';

@@ -17,6 +17,7 @@ interface CmsRequest {
 }
 
 const MAX_QUOTED = 300;
+const LONGEST_PAUSE_SECONDS = 3600;
 
 const explanationSchema = z.union([
   z.object({ message: z.string() }).transform((reply) => reply.message),
@@ -51,7 +52,9 @@ function refusal(name: string, answer: Fetched): CmsError {
     `${name} answered ${status}${explanation ? `: ${quoted(explanation)}` : '.'}`,
     {
       status,
-      retryAfterMs: mayPass ? (Number(headers['retry-after']) || 0) * 1000 : undefined,
+      retryAfterMs: mayPass
+        ? Math.min(Number(headers['retry-after']) || 0, LONGEST_PAUSE_SECONDS) * 1000
+        : undefined,
     },
   );
 }

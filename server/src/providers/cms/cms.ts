@@ -61,3 +61,9 @@ export const siteHost = (address: string) =>
 
 /** The last part of an address, as a CMS names the file. */
 export const fileName = (address: string) => new URL(address).pathname.split('/').at(-1) ?? '';
+
+/** Remembers a lookup once it has succeeded. */
+export function once<T>(load: () => Promise<T>) {
+  let loaded: T | undefined;
+  return async () => (loaded ??= await load());
+}

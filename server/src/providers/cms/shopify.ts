@@ -3,7 +3,7 @@ import { unescape } from 'node:querystring';
 import type { FixTarget } from '@local-seo/core/fixes';
 import { z } from 'zod';
 
-import { CmsError, notAtAll, partly, siteHost, type Cms, type CmsContext } from './cms';
+import { CmsError, notAtAll, once, partly, siteHost, type Cms, type CmsContext } from './cms';
 import { shopifyClient, type ShopifyClient, type ShopifySettings } from './shopify-client';
 import { altField, seoField, tagField, type Field } from './shopify-fields';
 
@@ -60,15 +60,14 @@ const storeSchema = z.object({
 
 export function shopify({ dispatcher, siteUrl }: CmsContext, settings: ShopifySettings): Cms {
   const client = shopifyClient(dispatcher, settings);
-  let store: z.output<typeof storeSchema> | undefined;
-
-  const readStore = async () =>
-    (store ??= await client.query(
+  const readStore = once(() =>
+    client.query(
       `{ shop { myshopifyDomain primaryDomain { host } }
          currentAppInstallation { accessScopes { handle } } }`,
       {},
       storeSchema,
-    ));
+    ),
+  );
 
   async function lacking(scopes: string[]) {
     const { accessScopes } = (await readStore()).currentAppInstallation;

@@ -1,6 +1,15 @@
 import type { FixTarget } from '@local-seo/core/fixes';
 
-import { CmsError, fileName, notAtAll, partly, siteHost, type Cms, type CmsContext } from './cms';
+import {
+  CmsError,
+  fileName,
+  notAtAll,
+  once,
+  partly,
+  siteHost,
+  type Cms,
+  type CmsContext,
+} from './cms';
 import { webflowClient, type WebflowSettings } from './webflow-client';
 
 const NO_CANONICAL = 'Webflow’s API cannot change a canonical.';
@@ -10,11 +19,6 @@ const NOT_AN_ASSET = 'This image is not among the site’s assets.';
 
 /** No page or asset has this id. */
 const NOBODY = '0'.repeat(24);
-
-function once<T>(load: () => Promise<T>) {
-  let loaded: T | undefined;
-  return async () => (loaded ??= await load());
-}
 
 /** A site token cannot list its scopes, but a write to nothing is refused differently without one. */
 const mayWrite = (attempt: Promise<unknown>) =>

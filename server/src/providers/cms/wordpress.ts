@@ -1,7 +1,7 @@
-import type { FixTarget } from '@local-seo/core/fixes';
+import { siteLabel } from '@local-seo/core/sites';
 import { z } from 'zod';
 
-import { CmsError, fully, siteHost, type Cms, type CmsContext } from './cms';
+import { CmsError, fully, once, siteHost, type Cms, type CmsContext } from './cms';
 import { cmsRequest, explain } from './cms-request';
 
 export interface WordPressSettings {
@@ -56,7 +56,7 @@ async function readIndex({ dispatcher, siteUrl }: CmsContext, endpoint: string) 
     );
   }
   const { authorization } = index.authentication['application-passwords'].endpoints;
-  return { hasPlugin: index.namespaces.includes(NAMESPACE), authorization };
+  return { home: index.home, hasPlugin: index.namespaces.includes(NAMESPACE), authorization };
 }
 
 /** WordPress's own page for approving us. It sends the new password to `returnUrl`. */
@@ -65,6 +65,7 @@ export async function approvalUrl(context: CmsContext, endpoint: string, returnU
   url.searchParams.set('app_name', 'Local SEO Dashboard');
   url.searchParams.set('app_id', APP_ID);
   url.searchParams.set('success_url', returnUrl);
+  url.searchParams.set('reject_url', returnUrl);
   return url.href;
 }
 
@@ -80,11 +81,12 @@ export function wordPress(context: CmsContext, settings: WordPressSettings): Cms
   };
   const get = <S extends z.ZodType>(route: string, query: Record<string, string>, schema: S) =>
     cmsRequest({ ...base, url: routeUrl(endpoint, route, query) }, schema);
+  const loadIndex = once(() => readIndex(context, endpoint));
   const explainPlugin = explain({ 401: LOGIN_REFUSED, 404: NO_PLUGIN });
 
   return {
     async test() {
-      const { hasPlugin } = await readIndex(context, endpoint);
+      const { hasPlugin } = await loadIndex();
       const { capabilities } = await get(
         '/wp/v2/users/me',
         { context: 'edit' },
@@ -96,7 +98,13 @@ export function wordPress(context: CmsContext, settings: WordPressSettings): Cms
       return { metaTitle: fully, metaDescription: fully, canonical: fully, altText: fully };
     },
 
-    async read({ kind, pageUrl, imageUrl }: FixTarget, live) {
+    async obstacle({ pageUrl }) {
+      const root = siteLabel((await loadIndex()).home);
+      const isServed = `${siteLabel(pageUrl.replace(/\?.*/, ''))}/`.startsWith(`${root}/`);
+      return isServed ? null : `This page is outside the WordPress at ${root}.`;
+    },
+
+    async read({ kind, pageUrl, imageUrl }, live) {
       const query = { kind, pageUrl, ...(imageUrl && { imageUrl }) };
       const { value } = await get(`/${NAMESPACE}/fixes`, query, fixSchema).catch(explainPlugin);
       // An earlier fix that stepped aside for the owner's own value must not come back.
