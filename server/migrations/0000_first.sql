@@ -183,6 +183,7 @@ CREATE TABLE "fixes" (
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"verified_at" timestamp (3) with time zone,
+	"reopened_at" timestamp (3) with time zone,
 	"undone_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
