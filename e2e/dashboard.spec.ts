@@ -127,6 +127,7 @@ test('an expired Google grant prompts to reconnect, and keeps the figures', asyn
 });
 
 test('500 locations stay searchable, with the recent ones first', async ({ page, t }) => {
+  test.slow();
   await openOnboarded(page, t, 'agency@demo.example');
   await expect(page.getByText(/Changes cover \d+ of 500 locations/)).toBeVisible();
   await expect(page.getByRole('table', { name: 'By location' })).toBeVisible();

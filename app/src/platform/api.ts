@@ -5,7 +5,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { FetchError, ofetch, type FetchOptions } from 'ofetch';
 
 import { saveFile } from './files';
-import { currentMe, dropIdentity } from './identity';
+import { currentMe, dropIdentity, scopeOf } from './identity';
 import { probeServer } from './online';
 import { serverAddress } from './server-address';
 import { sessionToken } from './session-token';
@@ -64,7 +64,9 @@ async function send<T extends keyof typeof TIMEOUT_MS>(key: string, request: Req
     });
   } catch (cause) {
     const error = toAppError(cause);
-    if (hasCode(error, 'unauthenticated') && me === currentMe()) dropIdentity();
+    // A refusal that was on its way during a sign-in says nothing of the new session.
+    const sameSession = scopeOf(me) === scopeOf(currentMe()) && token === sessionToken();
+    if (hasCode(error, 'unauthenticated') && sameSession) await dropIdentity();
     if (hasCode(error, 'not_a_member') && key !== 'GET /me') onLostWorkspace?.();
     throw error;
   }

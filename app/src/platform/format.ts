@@ -50,6 +50,10 @@ export const formatDate = (instant: Instant) =>
 export const formatDateTime = (instant: Instant) =>
   new Date(instant).toLocaleString(LOCALE, { ...dateOptions, hour: 'numeric', minute: '2-digit' });
 
+/** For what has happened: a slow clock on the device cannot put it in the future. */
+export const formatAgo = (instant: Instant) =>
+  formatRelative(Math.min(new Date(instant).getTime(), Date.now()));
+
 /** "just now", "5 minutes ago", "in 2 days"; beyond a week, the date. */
 export function formatRelative(instant: Instant, now = Date.now()) {
   const elapsed = now - new Date(instant).getTime();

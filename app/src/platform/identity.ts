@@ -46,16 +46,13 @@ export function restoreIdentity() {
 }
 
 /** The server no longer knows this session: it expired or was revoked. */
-export function dropIdentity() {
+export async function dropIdentity() {
   setIdentity(null);
-  for (const key of userStorage.keys()) {
-    if (key.startsWith('queries:')) userStorage.write(key, undefined);
-  }
+  await setSessionToken(null);
 }
 
 /** Wipes the device, as after signing out or deleting the account. */
 export async function forgetUser() {
-  setIdentity(null);
+  await dropIdentity();
   userStorage.clear();
-  await setSessionToken(null);
 }

@@ -74,11 +74,11 @@ export function openQueries(scope: string | null) {
   nextSave = undefined;
   queryClient.clear();
   openKey = scope ? PREFIX + scope : undefined;
-  if (!openKey) return;
   // Only one workspace's copy is kept, so that none can outstay the size or age limit unseen.
   for (const key of userStorage.keys()) {
     if (key.startsWith(PREFIX) && key !== openKey) userStorage.write(key, undefined);
   }
+  if (!openKey) return;
   const queries = (userStorage.read<Saved>(openKey) ?? []).filter(isFresh);
   hydrate(queryClient, { queries, mutations: [] });
   nextSave = setTimeout(saveQueries, SAVE_AFTER_MS);

@@ -1,7 +1,7 @@
 import { Icon, type IconShape } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useLayout } from './theme';
 import { radius } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -10,6 +10,8 @@ export interface Option<T> {
   label: string;
   /** A second line, where there is room for one. */
   description?: string;
+  /** What a segmented control shows on a phone. */
+  short?: string;
 }
 
 export interface ChoiceProps<T> {
@@ -24,6 +26,7 @@ export interface ChoiceProps<T> {
 /** One of two to four short options, all in view. */
 export function Segmented<T>({ label, options, value, onChange, disabled }: ChoiceProps<T>) {
   const colors = useColors();
+  const { phone } = useLayout();
   return (
     <Row
       role="radiogroup"
@@ -43,6 +46,7 @@ export function Segmented<T>({ label, options, value, onChange, disabled }: Choi
             key={option.label}
             role="radio"
             aria-checked={checked}
+            aria-label={option.label}
             disabled={disabled}
             onPress={() => onChange(option.value)}
             style={[
@@ -51,7 +55,7 @@ export function Segmented<T>({ label, options, value, onChange, disabled }: Choi
             ]}
           >
             <Text variant="label" align="center" bold={checked} tone={checked ? 'accent' : 'muted'}>
-              {option.label}
+              {(phone && option.short) || option.label}
             </Text>
           </Touchable>
         );

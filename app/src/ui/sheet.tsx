@@ -30,6 +30,8 @@ interface Props {
   flush?: boolean;
   /** False gives a tall frame to a child that scrolls by itself. */
   scroll?: boolean;
+  /** That frame's height, where there is room. */
+  height?: number;
   /** Asks before closing. */
   dirty?: boolean;
   /** Buttons that stay in view. */
@@ -60,6 +62,7 @@ function OpenSheet({
   width,
   flush,
   scroll = true,
+  height = 640,
   dirty,
   footer,
   children,
@@ -99,7 +102,7 @@ function OpenSheet({
             boxShadow: overlayShadow,
           },
           { borderColor: colors.divider, backgroundColor: colors.surface },
-          !scroll && { height: 640 },
+          !scroll && { height },
           frame,
         ]}
       >

@@ -32,23 +32,13 @@ function Toggle(
   const { label, description, value, onChange, hideLabel } = props;
   const online = useOnline();
   const disabled = props.disabled || (props.write && !online);
-  const toggle = () => onChange(value !== true);
-  // Browsers expect Space to work here, and react-native-web gives it to buttons alone.
-  const keys = {
-    onKeyDown(event: { key: string; preventDefault: () => void }) {
-      if (event.key !== ' ' || disabled) return;
-      event.preventDefault();
-      toggle();
-    },
-  };
   return (
     <Touchable
-      {...keys}
       role={props.role}
       aria-checked={value}
       aria-label={hideLabel ? label : undefined}
       disabled={disabled}
-      onPress={toggle}
+      onPress={() => onChange(value !== true)}
       style={[
         { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 12 },
         props.inset

@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import {
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
@@ -17,12 +18,23 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   filled?: boolean;
 }
 
+const spaceRoles = new Set(['checkbox', 'switch', 'radio', 'tab']);
+
 /** The base of everything that can be tapped: large enough, and visibly hovered and pressed. */
 export function Touchable({ style, filled, ...rest }: TouchableProps) {
   const colors = useColors();
+  // Browsers expect Space to work on these, and react-native-web gives it to buttons alone.
+  const keys = spaceRoles.has(rest.role ?? '') && {
+    onKeyDown(event: GestureResponderEvent & { key: string }) {
+      if (event.key !== ' ' || rest.disabled) return;
+      event.preventDefault();
+      rest.onPress?.(event);
+    },
+  };
   return (
     <Pressable
       role="button"
+      {...keys}
       {...rest}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         { minHeight: TARGET, minWidth: TARGET },

@@ -41,7 +41,7 @@ export function DashboardScreen() {
             title="Daily trend"
             subtitle={
               charted === 'views'
-                ? `${formatNumber(performance.figures.searchViews.total)} on Search, ${formatNumber(performance.figures.mapViews.total)} on Maps`
+                ? `${formatNumber(performance.figures.searchViews.total)} Search · ${formatNumber(performance.figures.mapViews.total)} Maps`
                 : `${formatNumber(performance.figures[charted].total)} in this period`
             }
             action={phone ? <Select filter neutral {...choice} /> : <Segmented {...choice} />}

@@ -1,9 +1,12 @@
-import type { Performance } from '@local-seo/core/api/performance';
+import type { Performance, SyncStatus } from '@local-seo/core/api/performance';
 
 import { formatDay, formatNumber, formatRange, plural } from '../../platform/format';
 
 /** What a reader must know to trust the cards: what they cover, and what they are set against. */
-export function figureNotes({ range, settledDay, compared, locations }: Performance): string[] {
+export function figureNotes(
+  { range, settledDay, compared, locations }: Performance,
+  sync?: SyncStatus,
+): string[] {
   const share = (count: number) =>
     `${formatNumber(count)} of ${plural(locations.total, 'location')}`;
   const notes = [];
@@ -15,6 +18,12 @@ export function figureNotes({ range, settledDay, compared, locations }: Performa
   }
   if (locations.withData < locations.total)
     notes.push(`Totals cover ${share(locations.withData)}.`);
+  const withheld = sync?.problems.find(({ problem }) => problem === 'noAccess')?.locations;
+  if (withheld && withheld < locations.total) {
+    notes.push(
+      `Google withholds data for ${formatNumber(withheld)}, which may be unverified, suspended or no longer yours.`,
+    );
+  }
   if (compared && locations.compared < locations.total && locations.total > 1) {
     notes.push(
       `Changes cover ${share(locations.compared)}: those with settled data for every compared day.`,

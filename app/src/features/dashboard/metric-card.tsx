@@ -10,6 +10,7 @@ import { Delta } from '../../ui/delta';
 import { Icon } from '../../ui/icon';
 import { Divider, Row, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useLayout } from '../../ui/theme';
 
 interface Props {
   metric: Metric;
@@ -28,8 +29,14 @@ const Line = ({ label, value }: { label: string; value: number | null }) => (
   </Row>
 );
 
-export function MetricCard({ metric, performance: { figures, compared }, onPress }: Props) {
+export function MetricCard({
+  metric,
+  performance: { figures, compared, locations },
+  onPress,
+}: Props) {
   const compare = useCompare();
+  // Seven digits fill half of a small phone.
+  const tight = useLayout().phone && (figures.views.total ?? 0) >= 1e6;
   const { total, current, previous, delta } = figures[metric];
   const nameOf = ({ from, to }: DayRange) =>
     `${formatDay(from, 'short')} – ${formatDay(to, compare === 'year' ? 'medium' : 'short')}`;
@@ -41,11 +48,16 @@ export function MetricCard({ metric, performance: { figures, compared }, onPress
         </Text>
         {onPress && <Icon icon={ChevronRight} size={16} />}
       </Row>
-      <Text variant="metric">{formatNumber(total)}</Text>
+      <Text variant={tight ? 'title' : 'metric'}>{formatNumber(total)}</Text>
       <Delta delta={delta} />
       {compare && compared && (
         <Stack gap={4} style={{ marginTop: 8 }}>
           <Divider />
+          {locations.compared > 0 && locations.compared < locations.total && (
+            <Text variant="caption" tone="muted">
+              {formatNumber(locations.compared)} of {formatNumber(locations.total)} locations
+            </Text>
+          )}
           <Line label={nameOf(compared.current)} value={current} />
           <Line label={nameOf(compared.previous)} value={previous} />
         </Stack>

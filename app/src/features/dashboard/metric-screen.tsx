@@ -6,6 +6,7 @@ import { Card } from '../../ui/card';
 import { Select } from '../../ui/select';
 import { useChartMarkers } from '../answers/use-chart-markers';
 import { NotFoundScreen } from '../settings/not-found-screen';
+import { dayFacts } from './day-facts';
 import { LocationBreakdown } from './location-breakdown';
 import { MetricCard } from './metric-card';
 import { PerformancePage } from './performance-page';
@@ -36,16 +37,17 @@ export function MetricScreen() {
       actions={
         <Select filter neutral label="Metric" options={options} value={metric} onChange={show} />
       }
-      cards={(performance) =>
-        [metric, ...parts].map((one) => (
+      cards={(performance) => [
+        ...[metric, ...parts].map((one) => (
           <MetricCard
             key={one}
             metric={one}
             performance={performance}
             onPress={one === metric ? undefined : () => show(one)}
           />
-        ))
-      }
+        )),
+        ...(metric === 'views' ? [] : dayFacts(metric, performance)),
+      ]}
     >
       {(performance) => (
         <>

@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
-import { formatRange, formatRelative } from '../../platform/format';
+import { formatAgo, formatRange } from '../../platform/format';
 import { probeServer, useOnline } from '../../platform/online';
 import { choosePeriod, select, usePeriod } from '../../platform/selection';
 import { IconButton } from '../../ui/button';
@@ -39,8 +39,7 @@ export function PerformancePage({ title, actions, top, cards, children }: Props)
   const refresh = useRefresh();
   const shown = query.isPlaceholderData && !online ? undefined : query.data;
   const columns = desktop ? 4 : phone && fontScale > 1.3 ? 1 : 2;
-  const checked =
-    online && shown?.fetchedAt && `Checked with Google ${formatRelative(shown.fetchedAt)}`;
+  const checked = online && shown?.fetchedAt && `Checked with Google ${formatAgo(shown.fetchedAt)}`;
 
   const skeleton = (
     <Stack gap={16} role="progressbar" aria-label="Loading">
@@ -57,6 +56,8 @@ export function PerformancePage({ title, actions, top, cards, children }: Props)
     const { total, withData } = performance.locations;
     if (withData === 0) return sync?.pending ? skeleton : <NoFigures locations={total} />;
     const all = cards(performance);
+    // An odd card out takes a row of its own, at the top.
+    const lead = !desktop && all.length % 2 === 1;
     return (
       // The last figures stay, faded, until those of a new selection arrive.
       <Stack
@@ -64,12 +65,11 @@ export function PerformancePage({ title, actions, top, cards, children }: Props)
         aria-busy={query.isPlaceholderData}
         style={query.isPlaceholderData && { opacity: 0.5 }}
       >
-        <Stack gap={8}>
-          <Grid columns={desktop ? Math.max(all.length, 3) : Math.min(all.length, columns)}>
-            {all}
-          </Grid>
+        <Stack>
+          {lead && all[0]}
+          <Grid columns={desktop ? all.length : columns}>{lead ? all.slice(1) : all}</Grid>
           <Text variant="caption" tone="muted">
-            {figureNotes(performance).join(' ')}
+            {figureNotes(performance, sync).join(' ')}
           </Text>
         </Stack>
         {children(performance)}

@@ -13,7 +13,11 @@ import { useLayout } from '../../ui/theme';
 import { calendarRanges } from './calendar-ranges';
 
 const periods = [
-  ...presetDays.map((days) => ({ value: days as number | 'custom', label: `${days} days` })),
+  ...presetDays.map((days) => ({
+    value: days as number | 'custom',
+    label: `${days} days`,
+    short: `${days}d`,
+  })),
   { value: 'custom' as const, label: 'Custom' },
 ];
 
@@ -37,7 +41,7 @@ export function PeriodControls({ shown }: { shown?: DayRange }) {
 
   return (
     <Row wrap>
-      <Stack style={phone && { width: '100%' }}>
+      <Stack style={{ flexGrow: phone ? 1 : 0, maxWidth: '100%' }}>
         <Segmented
           label="Period"
           options={periods}

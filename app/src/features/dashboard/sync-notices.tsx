@@ -47,6 +47,8 @@ function ProblemBanner({
 export function SyncNotices({ sync }: { sync: SyncStatus }) {
   const { total, done, pending, problems } = sync;
   const online = useOnline();
+  // A large account always has a few unverified profiles. The notes under the cards name them.
+  const urgent = problems.filter((one) => one.problem !== 'noAccess' || one.locations === total);
   return (
     <>
       {online && pending > 0 && done < total && (
@@ -57,7 +59,7 @@ export function SyncNotices({ sync }: { sync: SyncStatus }) {
           <ProgressBar label="History fetched" value={done} max={total} />
         </Banner>
       )}
-      {problems.map((problem) => (
+      {urgent.map((problem) => (
         <ProblemBanner key={problem.problem} {...problem} total={total} />
       ))}
     </>

@@ -45,6 +45,7 @@ export function LocationSwitcher() {
   const { name } = useSelected();
   const icon = iconOf(useSelection());
   const canManage = useCan('manager', { wholeWorkspace: true });
+  const choices = (useLocations().data?.length ?? 0) + (useGroups().data?.length ?? 0);
   useLiveSelection();
 
   function manage(screen: 'Groups' | 'Import') {
@@ -76,6 +77,7 @@ export function LocationSwitcher() {
         {...popover.sheet}
         title="Switch location"
         width={420}
+        height={choices > 3 ? 640 : 480}
         flush
         scroll={false}
         footer={

@@ -80,7 +80,7 @@ function ConnectionRow({ connection, canManage }: { connection: Connection; canM
   }
 
   return (
-    <Stack gap={8}>
+    <Stack>
       <Divider />
       <Row>
         <Stack gap={4} grow>

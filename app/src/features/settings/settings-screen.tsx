@@ -46,7 +46,10 @@ export function SettingsScreen() {
         <ListRow
           icon={Folder}
           title="Groups"
-          subtitle={groups && plural(groups.length, 'group')}
+          subtitle={
+            groups &&
+            (groups.length > 0 ? plural(groups.length, 'group') : 'Total a client, region or brand')
+          }
           onPress={() => go('Groups')}
         />
       </Card>

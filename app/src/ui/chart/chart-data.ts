@@ -30,6 +30,9 @@ export interface ChartData {
 export const toneOf = (series: ChartSeries): Tone =>
   series.tone ?? (series.comparisonDays ? 'muted' : 'accent');
 
+export const settledCount = (days: readonly Day[], provisionalAfter?: Day) =>
+  days.filter((day) => !provisionalAfter || day <= provisionalAfter).length;
+
 /** The least top at or above `highest` that four gridlines divide into round, whole steps. */
 export function axisTop(highest: number) {
   const rough = Math.max(highest, 4) / 4;

@@ -1,9 +1,11 @@
+import { daysBetween } from '@local-seo/core/days';
+
 import { formatCompact, formatDay } from '../../platform/format';
 import { tint, type Colors } from '../tokens';
-import { axisTop, toneOf, type ChartData, type ChartSeries } from './chart-data';
+import { axisTop, settledCount, toneOf, type ChartData, type ChartSeries } from './chart-data';
 
 /** The plot's margins, which the pointer's position is measured against too. */
-export const plotInsets = { left: 44, right: 20, top: 12, bottom: 26 };
+export const plotInsets = { left: 44, right: 20, top: 16, bottom: 26 };
 
 export const indexAt = (x: number, width: number, count: number) => {
   const share = (x - plotInsets.left) / (width - plotInsets.left - plotInsets.right);
@@ -20,13 +22,37 @@ export function chartOption(
   colors: Colors,
   width: number,
 ) {
-  const settled = days.filter((day) => !provisionalAfter || day <= provisionalAfter).length;
+  const settled = settledCount(days, provisionalAfter);
   const top = max ?? axisTop(Math.max(0, ...series.flatMap(({ values }) => values.map(Number))));
   const axisLabel = { color: colors.muted, fontSize: 12, fontFamily: 'system-ui, sans-serif' };
   const filled = series.filter((one) => !one.comparisonDays).length === 1;
 
+  const peakOf = ({ values }: ChartSeries) => Math.max(0, ...values.slice(0, settled).map(Number));
+
+  /** Of two lines, the upper is named above its peak and the lower under its dip, clear of both. */
+  function nameOnLine(one: ChartSeries) {
+    const [first, second] = series;
+    if (series.length !== 2 || !first || !second) return undefined;
+    const upper = one === (peakOf(second) > peakOf(first) ? second : first);
+    const known = one.values.slice(0, settled).filter((value) => value !== null);
+    const value = upper ? Math.max(...known) : Math.min(...known);
+    const index = one.values.indexOf(value);
+    // Too near the edge, the key below the chart has to do.
+    if (index < 0 || value < top * 0.12 || value > top * 0.96) return undefined;
+    const label = {
+      ...axisLabel,
+      show: true,
+      formatter: () => one.label,
+      color: colors[toneOf(one)],
+      position: upper ? 'top' : 'bottom',
+      align: index < days.length / 2 ? 'left' : 'right',
+    };
+    return { index, label };
+  }
+
   function line(one: ChartSeries, values: ChartSeries['values'], dashed = false) {
     const color = colors[toneOf(one)];
+    const named = dashed ? undefined : nameOnLine(one);
     const isGap = (index: number) => (one.values[index] ?? null) === null;
     return {
       type: 'line',
@@ -35,19 +61,25 @@ export function chartOption(
       symbol: 'circle',
       showAllSymbol: true,
       // A point between two gaps has no line to show it.
-      data: values.map((value, index) =>
-        isGap(index - 1) && isGap(index + 1) ? { value, symbolSize: 6 } : { value, symbol: 'none' },
-      ),
+      data: values.map((value, index) => {
+        const alone = isGap(index - 1) && isGap(index + 1);
+        if (index === named?.index) return { value, symbolSize: alone ? 6 : 1, label: named.label };
+        return alone ? { value, symbolSize: 6 } : { value, symbol: 'none' };
+      }),
       itemStyle: { color },
-      lineStyle: { color, width: one.comparisonDays ? 1.25 : 2, type: dashed ? [4, 4] : 'solid' },
+      lineStyle: {
+        color,
+        width: one.comparisonDays ? 1.25 : 2,
+        type: dashed ? [4, 4] : 'solid',
+        opacity: dashed ? 0.55 : 1,
+      },
       areaStyle:
         filled && !dashed && !one.comparisonDays ? { color: tint(color), opacity: 1 } : undefined,
     };
   }
 
   const labels = Math.max(2, Math.floor(width / 110));
-  const longSpan =
-    days.length > 0 && Date.parse(days.at(-1) ?? '') - Date.parse(days[0] ?? '') > 3e10;
+  const longSpan = daysBetween(days[0] ?? '', days.at(-1) ?? '') > 330;
   return {
     animation: false,
     grid: { ...plotInsets, outerBoundsMode: 'none' },

@@ -9,8 +9,9 @@ import { Row, Stack } from '../stack';
 import { Table, type Column } from '../table';
 import { Text } from '../text';
 import { useColors, useLayout } from '../theme';
-import type { ChartData } from './chart-data';
-import { chartOption, indexAt, positionOf } from './chart-option';
+import { tint } from '../tokens';
+import { settledCount, type ChartData } from './chart-data';
+import { chartOption, indexAt, plotInsets, positionOf } from './chart-option';
 import { ChartTooltip, Rule, SeriesKey } from './chart-tooltip';
 
 const lazyPlot = lazyPart(() => import('./plot'));
@@ -71,8 +72,14 @@ function Drawing({ label, data, height }: { label: string; data: ChartData; heig
   const { part, failed } = lazyPlot.usePart();
   const [width, setWidth] = useState(0);
   const [pointed, setPointed] = useState<number | null>(null);
-  const option = useMemo(() => chartOption(data, colors, width), [data, colors, width]);
+  // Callers build their arrays anew on each render, and drawing costs far more than comparing.
+  const json = JSON.stringify(data);
+  const option = useMemo(
+    () => chartOption(JSON.parse(json) as ChartData, colors, width),
+    [json, colors, width],
+  );
   const count = data.days.length;
+  const settled = settledCount(data.days, data.provisionalAfter);
   const touch = (event: GestureResponderEvent) =>
     setPointed(indexAt(event.nativeEvent.locationX, width, count));
 
@@ -86,6 +93,16 @@ function Drawing({ label, data, height }: { label: string; data: ChartData; heig
       // A hidden screen measures 0, and keeps its drawing for when it returns.
       onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width) || width)}
     >
+      {settled < count && width > 0 && (
+        <View
+          style={{
+            position: 'absolute',
+            ...plotInsets,
+            left: positionOf(Math.max(0, settled - 1), width, count),
+            backgroundColor: tint(colors.outline),
+          }}
+        />
+      )}
       <View style={[StyleSheet.absoluteFill, { overflow: 'hidden' }]}>
         {part && width > 0 ? (
           <part.Plot option={option} width={width} height={height} />
