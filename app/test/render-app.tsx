@@ -9,7 +9,7 @@ import { forgetUser, setIdentity } from '../src/platform/identity';
 import { Providers } from '../src/providers';
 
 configure({ asyncUtilTimeout: 20_000 });
-notifyManager.setNotifyFunction((notify) => void act(notify));
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 export const idOf = (number: number) =>
   `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
@@ -89,6 +89,7 @@ export async function renderApp(path = '/', replies = {}, { me = sampleMe } = {}
       <Navigator />
     </Providers>,
   );
-  await act(async () => {});
+  // Long enough for the first replies, and for the chart's code.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
   return { requests };
 }

@@ -6,7 +6,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { useEffect, type ComponentType } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AuthFinishScreen } from '../features/auth/auth-finish-screen';
@@ -36,6 +36,9 @@ const firstScreens: Partial<Record<ScreenName, ComponentType>> = {
   AuthFinish: AuthFinishScreen,
   Dashboard: DashboardScreen,
 };
+
+// A browser's keyboard would still reach a tab that is only covered by another.
+const coveredStyle = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
 
 function LazyScreen({ name }: { name: ScreenName }) {
   const { part, failed } = lazyFeatures.usePart();
@@ -88,7 +91,7 @@ export function ScreenFrame() {
     <KeyboardAvoidingView
       key={needs === 'nothing' ? null : scopeOf(me)}
       behavior="padding"
-      style={{ flex: 1, backgroundColor: colors.canvas }}
+      style={[{ flex: 1, backgroundColor: colors.canvas }, !focused && coveredStyle]}
     >
       <View
         style={{ height: insets.top, backgroundColor: bare ? colors.canvas : colors.surface }}

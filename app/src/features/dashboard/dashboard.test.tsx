@@ -45,7 +45,7 @@ it('draws the native chart, reads a touched day, and follows the switcher', asyn
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320, height: 220 } } });
   await waitFor(() => expect(within(chart).UNSAFE_getAllByType(Path).length).toBeGreaterThan(4));
   const surface = chart.findAll((node) => !!node.props.onPointerLeave)[0];
-  act(() => surface.props.onResponderGrant({ nativeEvent: { locationX: 300 } }));
+  await act(async () => surface.props.onResponderGrant({ nativeEvent: { locationX: 300 } }));
   expect(screen.getByText('Mon, Dec 7, 2026')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: /Switch location/ }));

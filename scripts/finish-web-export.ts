@@ -1,4 +1,4 @@
-// Runs after Expo's web export: completes the service worker and checks the size budget.
+// Runs in app/ after Expo's web export: completes the service worker and checks the size budget.
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
