@@ -8,7 +8,7 @@ import { LOCATION_ID, type Till } from './till';
 
 export const ACCESS_TOKEN = 'stand-in-access-token';
 
-const money = z.object({ amount: z.int().positive(), currency: z.literal('USD') });
+const money = z.object({ amount: z.int().positive(), currency: z.string() });
 
 const linkRequest = z.object({
   idempotency_key: z.string().max(192).optional(),
@@ -20,7 +20,7 @@ const linkRequest = z.object({
         z.object({
           name: z.string().max(512),
           quantity: z.string().regex(/^\d{1,12}$/),
-          base_price_money: money,
+          base_price_money: money.extend({ currency: z.literal('USD') }),
         }),
       )
       .min(1),
