@@ -1,6 +1,7 @@
 import { extractFacts } from './facts/extract-facts';
+import { markupOf } from './facts/markup';
 import type { PageFacts } from './facts/page-facts';
-import { boundedFetch, type Fetched, type FetchOptions, textOf } from './http/bounded-fetch';
+import { boundedFetch, type Fetched, type FetchOptions } from './http/bounded-fetch';
 
 export const acceptHtml = 'text/html,application/xhtml+xml,*/*;q=0.8';
 
@@ -11,5 +12,5 @@ export async function fetchPage(
 ): Promise<Fetched & { facts: PageFacts }> {
   const headers = { accept: acceptHtml, ...options.headers };
   const fetched = await boundedFetch(url, { ...options, headers });
-  return { ...fetched, facts: extractFacts(textOf(fetched), fetched.url, fetched.headers) };
+  return { ...fetched, facts: extractFacts(markupOf(fetched), fetched.url, fetched.headers) };
 }

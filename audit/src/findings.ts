@@ -35,15 +35,20 @@ export function duplicateFinding(
   };
 }
 
-/** `correct` sees the address that the canonical names, and returns a better one if it is wrong. */
+/**
+ * `correct` sees the address that the canonical names. If that is wrong it returns a better one,
+ * or true where only the owner can say which.
+ */
 export function canonicalFinding(
   page: Page,
   site: Site,
-  correct: (named: Target) => string | false | null | undefined,
+  correct: (named: Target) => string | boolean | null | undefined,
 ): Finding | null {
   const named = site.targetAt(page.canonical);
-  const proposed = named && named !== page.target && !page.noindex && correct(named);
-  return proposed ? { current: page.canonical, proposed, related: named.url } : null;
+  const verdict = named && named !== page.target && !page.noindex && correct(named);
+  if (!verdict) return null;
+  const proposed = verdict === true ? null : verdict;
+  return { current: page.canonical, proposed, related: named.url };
 }
 
 /** Temporary redirects, as to a sign-in page, are meant to be linked to. */

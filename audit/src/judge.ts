@@ -8,6 +8,7 @@ import type { Rule, Verdict } from './rule';
 import { rules } from './rule-list';
 import type { Site } from './site';
 
+const pageRules = rules.filter((rule) => 'checkPage' in rule);
 const maxValueLength = 2_000;
 
 const kept = (text: string | null | undefined) =>
@@ -48,7 +49,7 @@ export class Judge {
 
   judgePage(page: Page, reading: Reading, isStart: boolean): number {
     const issues: AuditIssue[] = [];
-    for (const rule of rules) {
+    for (const rule of pageRules) {
       const verdict = (isStart || rule.on !== 'start') && rule.checkPage?.(reading);
       if (verdict) issues.push(...issuesOf(rule, page, verdict));
     }

@@ -1,12 +1,16 @@
 import { withoutTracking } from '@local-seo/core/audit-address';
 import type { Business } from './audit-result';
-import { type Crawl, profileLink } from './crawl/crawl-site';
+import type { Crawl } from './crawl/crawl-site';
+import { profileLink } from './crawl/start';
 import type { Page } from './crawl/page';
 import { destinationOf, type Target } from './crawl/target';
 
 type Shared = 'title' | 'description' | 'fingerprint';
 
 const pageNumber = /\/page\/\d+\/?$|[?&]\w*(page|paged|pg|offset|start)=\d+$/i;
+
+const viewParameters =
+  /\?(&?(sort(_?by)?|order(by)?|dir|view|filter[\w.]*|ref|source|(php)?sess(ion)?_?id)=[^&]*)+$/i;
 
 /** What is left of an address without the parts that servers commonly ignore. */
 const looseAddress = (url: string) =>
@@ -127,6 +131,18 @@ export class Site {
       if (copies.length === 1) continue;
       const main = copies.reduce((best, page) => (rank(page) < rank(best) ? page : best));
       for (const copy of copies) if (copy !== main) this.aliases.set(copy, main);
+    }
+    // A list that is only sorted or filtered needs a canonical, not a title of its own.
+    for (const page of this.pages) {
+      const plain = this.pageAt(page.url.replace(viewParameters, ''));
+      if (
+        plain &&
+        plain !== page &&
+        plain.title === page.title &&
+        this.mainCopyOf(plain) !== page
+      ) {
+        this.aliases.set(page, this.mainCopyOf(plain));
+      }
     }
   }
 }

@@ -82,6 +82,7 @@ export class Frontier {
         setsCookie: false,
         bytes: null,
         inSitemap,
+        isVariant: false,
         page: null,
       };
       this.targets.set(url, target);
@@ -116,7 +117,8 @@ export class Frontier {
   }
 
   /** The more addresses look alike, the longer they wait, so a calendar cannot starve the rest. */
-  private queueForPage(path: string, { inSitemap }: Target): Queue | undefined {
+  private queueForPage(path: string, target: Target): Queue | undefined {
+    const { inSitemap } = target;
     const [pathname = '', query] = path.split('?', 2);
     const isVariant = !inSitemap && (query !== undefined || endsInDate.test(pathname));
     const shape = pathname.replace(/\d+/g, '0') + (isVariant ? '?' : '');
@@ -124,6 +126,7 @@ export class Frontier {
     this.shapes.set(shape, count);
     if (isVariant && count > crawlLimits.variants && !onlyAnId.test(path)) return undefined;
     if (!inSitemap && pathname.split('/').length > crawlLimits.pathSegments) return undefined;
-    return this.pageQueues[Math.floor(Math.log2(count)) + (isVariant && count > 3 ? 8 : 0)];
+    target.isVariant = isVariant && count > 3;
+    return this.pageQueues[Math.floor(Math.log2(count)) + (target.isVariant ? 8 : 0)];
   }
 }

@@ -13,5 +13,6 @@ export const crawlLimits = {
   sitemaps: 200,
   sitemapBytes: 50 * 1024 * 1024,
   findingsPerRuleAndPage: 500,
-  findings: 500_000,
+  /** What is kept of all pages, their links and their issues, so that no site can exhaust memory. */
+  keptBytes: 500e6,
 };

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { withoutTracking } from '@local-seo/core/audit-address';
-import type { PageFacts } from '../facts/page-facts';
+import { isTemplateBlank, type PageFacts } from '../facts/page-facts';
 import { type DataBlock, textIn, topNodes, typesOf } from '../facts/structured-data';
 import type { ResponseHeaders } from '../http/exchange';
 import { type Contact, contactOf } from '../local/contact';
@@ -43,9 +43,17 @@ export interface Page {
   images: Target[];
   resources: Target[];
   socialImage: Target | null;
+  /** Roughly, in memory. */
+  keptBytes: number;
 }
 
-const kept = { headings: 3, paragraphs: 4, paragraphLength: 320, minParagraphLength: 25 };
+const kept = {
+  valueLength: 2_000,
+  headings: 3,
+  paragraphs: 4,
+  paragraphLength: 320,
+  minParagraphLength: 25,
+};
 const proseElements = /^(p|div|section|article|main|body|td|dd|li|header|center|form)$/;
 
 function siteNameOf({ meta, data }: Reading): string | null {
@@ -73,8 +81,8 @@ function textsOf(reading: Reading) {
     ({ url, link }) => link?.url === home && /logo/i.test(url ?? ''),
   );
   return {
-    title: reading.title,
-    description: reading.description,
+    title: reading.title?.slice(0, kept.valueLength) ?? null,
+    description: reading.description?.slice(0, kept.valueLength) ?? null,
     canonical: reading.canonical,
     canonicals: reading.canonicals.filter(({ href }) => href !== ''),
     h1: reading.headings.filter(({ level }) => level === 1).map((heading) => heading.text),
@@ -112,7 +120,13 @@ export function keepPage(
     }
     return [...targets];
   };
-  const links = add('page', reading.links);
+  const texts = { ...textsOf(reading), contact: contactOf(reading, hasProfiles) };
+  // The round trip copies the strings, which as slices would keep the whole page in memory.
+  const json = JSON.stringify(texts);
+  const links = add(
+    'page',
+    reading.links.filter(({ href }) => !isTemplateBlank(href)),
+  );
   add('page', [...reading.canonicals, ...reading.alternates]);
   const loaded = reading.resources.filter(({ kind }) => kind === 'script' || kind === 'stylesheet');
   const nofollow = reading.links.filter(({ rel }) => rel.includes('nofollow'));
@@ -120,8 +134,8 @@ export function keepPage(
   return {
     url: target.url,
     target,
-    // Cloning copies the strings, which as slices would keep the whole page in memory.
-    ...structuredClone({ ...textsOf(reading), contact: contactOf(reading, hasProfiles) }),
+    ...(JSON.parse(json) as typeof texts),
+    keptBytes: json.length + 8 * (links.length + reading.images.length),
     noindex: reading.robots.includes('noindex'),
     links,
     nofollowLinks: add('page', nofollow),

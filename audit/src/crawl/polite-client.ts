@@ -6,13 +6,15 @@ import { crawlLimits } from './limits';
 
 type Request = Omit<FetchOptions, 'dispatcher' | 'signal'>;
 
-const throttledAttempts = 5;
+const throttledAttempts = 4;
 const failedAttempts = 2;
 const firstPauseMs = 500;
+/** With doubling, these add up to about a minute. */
+const maxPausesInARow = 7;
 const answersToRecover = 20;
 
 /** 430 is Shopify's "too many requests". */
-const isThrottled = ({ status, headers }: Fetched) =>
+export const isThrottled = ({ status, headers }: Fetched) =>
   status === 429 || status === 430 || (status === 503 && headers['retry-after'] !== undefined);
 
 function retryAfterMs({ headers }: Fetched): number {
@@ -27,7 +29,9 @@ export class PoliteClient {
   turnedAway = false;
   private delayMs = 0;
   private nextAt = 0;
+  private pausedUntil = 0;
   private answers = 0;
+  private pausesInARow = 0;
 
   constructor(
     private readonly connection: { dispatcher: Dispatcher; signal: AbortSignal },
@@ -55,12 +59,15 @@ export class PoliteClient {
       try {
         const answer = await this.once(url, request);
         if (isThrottled(answer)) {
-          const pauseMs = Math.max(retryAfterMs(answer), firstPauseMs * 2 ** (attempt - 1));
-          this.turnedAway ||= pauseMs > crawlLimits.retryAfterMs || attempt === throttledAttempts;
+          const askedMs = retryAfterMs(answer);
+          this.turnedAway ||=
+            askedMs > crawlLimits.retryAfterMs || this.pausesInARow > maxPausesInARow;
           if (this.turnedAway) return answer;
-          this.slowDown(pauseMs);
+          this.slowDown(askedMs);
+          if (attempt === throttledAttempts) return answer;
           continue;
         }
+        this.pausesInARow = 0;
         if (++this.answers % answersToRecover === 0) {
           this.concurrency = Math.min(this.maxConcurrency, this.concurrency + 1);
         }
@@ -73,10 +80,17 @@ export class PoliteClient {
     }
   }
 
-  private slowDown(pauseMs: number) {
-    this.concurrency = Math.ceil(this.concurrency / 2);
+  private slowDown(askedMs: number) {
+    const now = performance.now();
+    // Requests that were under way when the pause began do not lengthen it.
+    if (now >= this.pausedUntil) {
+      this.concurrency = Math.ceil(this.concurrency / 2);
+      this.pausedUntil =
+        now + firstPauseMs * 2 ** Math.min(this.pausesInARow++, maxPausesInARow - 1);
+    }
     this.answers = 0;
-    this.nextAt = Math.max(this.nextAt, performance.now() + pauseMs);
+    this.pausedUntil = Math.max(this.pausedUntil, now + askedMs);
+    this.nextAt = Math.max(this.nextAt, this.pausedUntil);
   }
 
   private async waitForTurn() {

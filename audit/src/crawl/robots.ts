@@ -1,15 +1,15 @@
 import robotsParser from 'robots-parser';
-import { textOf } from '../http/bounded-fetch';
+import { type Fetched, textOf } from '../http/bounded-fetch';
 import { FetchError } from '../http/fetch-error';
-import type { PoliteClient } from './polite-client';
+import { isThrottled, type PoliteClient } from './polite-client';
 
 export interface RobotsFile {
   rules: ReturnType<typeof robotsParser>;
   /** Why it could not be read. RFC 9309 then forbids crawling. */
-  unreadable: FetchError | number | null;
+  unreadable: FetchError | Fetched | null;
 }
 
-export const originOf = (url: string) => url.slice(0, url.indexOf('/', 8));
+const originOf = (url: string) => url.slice(0, url.indexOf('/', 8));
 
 /** The name that robots.txt knows a crawler by, also from `Mozilla/5.0 (compatible; Name/1.0)`. */
 const productToken = (userAgent: string) =>
@@ -42,10 +42,11 @@ export class Robots {
     let text = '';
     let unreadable: RobotsFile['unreadable'] = null;
     try {
-      const answer = await this.client.fetch(url, { wantsBody: (status) => status < 300 });
-      if (answer.status >= 500 || answer.status === 429 || answer.status === 430) {
-        unreadable = answer.status;
-      } else text = textOf(answer);
+      const answer = await this.client.fetch(url, {
+        wantsBody: (status) => status < 300 || status >= 500,
+      });
+      if (answer.status >= 500 || isThrottled(answer)) unreadable = answer;
+      else text = textOf(answer);
     } catch (error) {
       if (!(error instanceof FetchError)) throw error;
       // The RFC lets endless redirects count as no file at all.

@@ -11,13 +11,15 @@ export interface Target {
   state: PageState | 'unasked' | 'queued' | 'asking' | 'file';
   status: number | null;
   problem: string | null;
-  failure: FetchFailure | 'challenge' | null;
+  failure: FetchFailure | 'challenge' | 'throttled' | null;
   redirect: Target | null;
   /** How many redirects led to its discovery. */
   hops: number;
   setsCookie: boolean;
   bytes: number | null;
   inSitemap: boolean;
+  /** One of many that differ only in their parameters or date. */
+  isVariant: boolean;
   page: Page | null;
 }
 

@@ -1,7 +1,8 @@
 import { extractFacts } from '../facts/extract-facts';
+import { markupOf } from '../facts/markup';
 import { parseJsonLd } from '../facts/structured-data';
 import { acceptHtml } from '../fetch-page';
-import { type Fetched, redirectTarget, textOf } from '../http/bounded-fetch';
+import { type Fetched, redirectTarget } from '../http/bounded-fetch';
 import type { ResponseHeaders } from '../http/exchange';
 import { FetchError } from '../http/fetch-error';
 import type { Frontier } from './frontier';
@@ -56,15 +57,17 @@ function judgeStatus(target: Target, status: number) {
   else if ([401, 403, 451].includes(status)) {
     settle(target, 'blocked', `The site refused the request (${status}).`);
   } else if (status === 429 || status === 430) {
+    target.failure = 'throttled';
     settle(target, 'blocked', `The site keeps answering "too many requests" (${status}).`);
   } else settle(target, 'failed', `The server answered ${status}.`);
 }
 
 function read(target: Target, answer: Fetched, visitor: Visitor) {
   const { status, headers, body } = answer;
-  const html = textOf(answer);
+  const markup = markupOf(answer);
+  const html = markup.source;
   if (!headers['content-type'] && !/^\s*<(!doctype html|html|head|body)/i.test(html)) return;
-  const facts = extractFacts(html, target.url, headers);
+  const facts = extractFacts(markup, target.url, headers);
   const refresh = refreshOf(facts);
   if (isChallenge(facts, html, headers)) {
     target.failure = 'challenge';
@@ -74,7 +77,6 @@ function read(target: Target, answer: Fetched, visitor: Visitor) {
   else if (isEmptyShell(facts)) {
     settle(target, 'needsRendering', 'The page is empty until JavaScript draws it.');
   } else if (isSoft404(facts)) {
-    target.status = 200;
     settle(target, 'gone', 'Soft 404: it says "not found" but answers 200.');
   } else {
     settle(target, 'fetched');
@@ -93,11 +95,13 @@ export async function visit(target: Target, visitor: Visitor) {
       const { unreadable } = await robots.fileFor(target.url);
       if (unreadable instanceof FetchError) throw unreadable;
       if (unreadable) {
-        return settle(
+        settle(
           target,
           'failed',
-          `Its robots.txt answers ${unreadable}, which bars crawling.`,
+          `Its robots.txt answers ${unreadable.status}, which bars crawling.`,
         );
+        // It may turn out to be a check for bots.
+        return read(target, unreadable, visitor);
       }
       if (!robots.allows(target.url)) return settle(target, 'blocked', 'robots.txt forbids it.');
     }

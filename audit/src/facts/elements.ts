@@ -8,6 +8,11 @@ export const voidElements = names(`
   area base basefont bgsound br col embed frame hr img input keygen link meta param source track wbr
 `);
 
+/** They hold text, never markup. That goes for `noscript` too, with scripting on. */
+export const rawTextElements = names(
+  'script style title textarea noscript iframe noembed noframes xmp',
+);
+
 /** Any other start tag ends the head. */
 export const headElements = names(`
   base basefont bgsound link meta title noscript noframes style script template
@@ -40,5 +45,5 @@ export const holdsHtml = names('foreignobject desc title mi mo mn ms mtext');
 
 /** Their text is not part of what a visitor reads. */
 export const unrendered = names(`
-  script style title desc textarea iframe noembed noframes select datalist video audio canvas
+  script style title desc select datalist video audio canvas
 `);

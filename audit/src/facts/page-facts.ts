@@ -90,7 +90,15 @@ export function visibleText({ blocks }: PageFacts): string {
   return blocks.flatMap((block) => (block.hidden ? [] : [block.text])).join('\n');
 }
 
-export const collapse = (text: string) => text.replace(/[ \t\n\f\r]{2,}|[\t\n\f\r]/g, ' ').trim();
+export function collapse(text: string): string {
+  const trimmed = text.trim();
+  return /[\t\n\f\r]| {2}/.test(trimmed)
+    ? trimmed.replace(/[ \t\n\f\r]{2,}|[\t\n\f\r]/g, ' ')
+    : trimmed;
+}
+
+/** Such as `{{ url }}`: no address yet, but one that a script fills in. */
+export const isTemplateBlank = (href: string) => /\{\{|\$\{|<%|\{width\}/.test(href);
 
 /** A slice keeps the whole page that it was cut from in memory; a copy does not. */
 export const detached = (text: string) => Buffer.from(text).toString();

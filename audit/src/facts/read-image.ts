@@ -1,12 +1,11 @@
-import { collapse, type Image } from './page-facts';
-import type { Attributes } from './walk-html';
+import type { Attributes } from './attributes';
+import { collapse, type Image, isTemplateBlank, type Link } from './page-facts';
 
 const lazySources = ['data-src', 'data-lazy-src', 'data-original', 'data-lazy', 'nitro-lazy-src'];
 const sourceSets = ['data-srcset', 'data-lazy-srcset', 'srcset'];
 
-/** Also turns down a template's blank, such as `{{ photo }}`, which a script fills in later. */
 const isAddress = (source: string | undefined): source is string =>
-  !!source && !/^(data:|blob:|about:|#)|\{\{|\$\{|\{width\}/i.test(source);
+  !!source && !/^(data:|blob:|about:|#)/i.test(source) && !isTemplateBlank(source);
 
 function sourceOf(attributes: Attributes): string | null {
   for (const name of [...lazySources, 'src']) {
@@ -21,7 +20,7 @@ function sourceOf(attributes: Attributes): string | null {
 }
 
 /** The address is left as written, to be resolved once the page's `<base>` is known. */
-export function readImage(attributes: Attributes, hidden: boolean): Image {
+export function readImage(attributes: Attributes, hidden: boolean, link: Link | null): Image {
   const alt = attributes.get('alt');
   const isPixel = (side: string) => /^[01](px)?$/.test(attributes.get(side) ?? '');
   return {
@@ -36,6 +35,6 @@ export function readImage(attributes: Attributes, hidden: boolean): Image {
       isPixel('height'),
     title: collapse(attributes.get('title') ?? '') || null,
     caption: null,
-    link: null,
+    link,
   };
 }

@@ -14,8 +14,10 @@ function parse(href: string, base: string): string | null {
 export function urlResolver(base: string): (href: string) => string | null {
   const root = parse('/', base) ?? base;
   const folder = parse('./', base) ?? base;
+  const itself = parse('', base);
   return (whole) => {
     const fragment = whole.indexOf('#');
+    if (fragment === 0) return itself;
     const href = fragment < 0 ? whole : whole.slice(0, fragment + 1);
     if (
       href.length > maxRememberedLength ||

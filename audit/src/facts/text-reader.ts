@@ -2,22 +2,32 @@ import { structural, unrendered } from './elements';
 import { collapse, type TextBlock } from './page-facts';
 import type { Tag } from './walk-html';
 
-const asideElements = /^(nav|aside|footer|dialog|button|form)$/;
+const asideElements = new Set(['nav', 'aside', 'footer', 'dialog', 'button', 'form']);
 const asideRoles = /^(navigation|banner|contentinfo|complementary|dialog|alertdialog|search)$/;
 const asideNames =
-  /(?:^|\s)(?:(?:site-|main-|page-)?(?:nav|navbar|menu|footer|sidebar)|nav(?:header|footer)|breadcrumbs?|comments(?:-area)?|toc|(?:cookie|consent|gdpr)[-_]?(?:banner|notice|bar|consent|popup|law)[\w-]*)(?:\s|$)/i;
+  /(?:^|\s)(?:(?:site-|main-|page-)?(?:nav|navbar|menu|footer|sidebar)|nav(?:header|footer)|breadcrumbs?|comments(?:-area)?|(?:cookie|consent|gdpr)[-_]?(?:banner|notice|bar|consent|popup|law)[\w-]*)(?:\s|$)/i;
 const hiddenStyle = /display\s*:\s*none|visibility\s*:\s*hidden/i;
 const maxCapture = 2_000;
+
+interface Capture {
+  text: string;
+}
 
 /** Gathers the text that a visitor reads, in blocks, and knows where on the page it is. */
 export class TextReader {
   readonly blocks: TextBlock[] = [];
   inLink = false;
-  private place = { element: 'body', aside: false, hidden: false, inContent: false };
+  private place = {
+    element: 'body',
+    aside: false,
+    hidden: false,
+    ariaHidden: false,
+    inContent: false,
+  };
   private muted = 0;
   private pending = '';
   private pendingInLinks = 0;
-  private readonly captures: { text: string }[] = [];
+  private readonly captures: Capture[] = [];
 
   get aside() {
     return this.place.aside;
@@ -27,23 +37,32 @@ export class TextReader {
     return this.place.hidden;
   }
 
+  /** Screen readers pass over it. */
+  get unannounced() {
+    return this.place.hidden || this.place.ariaHidden;
+  }
+
   add(text: string) {
     if (this.muted > 0) return;
-    this.pending += text;
+    // Most of a page's pieces are the white space between its blocks.
+    if (this.pending !== '' || text.trim() !== '') this.pending += text;
     if (this.inLink) this.pendingInLinks += text.length;
     for (const capture of this.captures) {
       if (capture.text.length < maxCapture) capture.text += text;
     }
   }
 
-  /** Collects text from now until the returned function is called. */
-  capture(): () => string {
+  /** Collects the text from now until `endCapture`. */
+  startCapture(): Capture {
     const capture = { text: '' };
     this.captures.push(capture);
-    return () => {
-      this.captures.splice(this.captures.lastIndexOf(capture), 1);
-      return collapse(capture.text).slice(0, maxCapture);
-    };
+    return capture;
+  }
+
+  endCapture(capture: Capture): string {
+    if (this.captures.at(-1) === capture) this.captures.pop();
+    else this.captures.splice(this.captures.indexOf(capture), 1);
+    return collapse(capture.text).slice(0, maxCapture);
   }
 
   /** Notes where an element puts its text, and returns what undoes that. */
@@ -57,21 +76,27 @@ export class TextReader {
     const style = attributes.get('style');
     const hides = attributes.has('hidden') || (style !== undefined && hiddenStyle.test(style));
     const isBlock = structural.has(name);
-    if (!isBlock && !hides) return undefined;
-
+    const ariaHidden = attributes.get('aria-hidden') === 'true';
     const outer = this.place;
+    if (!isBlock && !hides) {
+      if (!ariaHidden) return undefined;
+      this.place = { ...outer, ariaHidden };
+      return () => void (this.place = outer);
+    }
+
     const role = attributes.get('role');
     const isContent = name === 'main' || role === 'main';
     this.endBlock(isBlock);
     this.place = {
       element: isBlock ? name : outer.element,
       hidden: outer.hidden || hides,
+      ariaHidden: outer.ariaHidden || ariaHidden,
       inContent: outer.inContent || isContent || name === 'article',
       aside:
         !isContent &&
         (outer.aside ||
           // ASP.NET wraps whole pages in one form.
-          (asideElements.test(name) && (name !== 'form' || outer.element !== 'body')) ||
+          (asideElements.has(name) && (name !== 'form' || outer.element !== 'body')) ||
           (name === 'header' && !outer.inContent) ||
           (role !== undefined && asideRoles.test(role)) ||
           asideNames.test(attributes.get('class') ?? '') ||
@@ -84,8 +109,7 @@ export class TextReader {
   }
 
   endBlock(separates = true) {
-    if (separates) this.add(' ');
-    const text = this.pending.length > 1 || !separates ? collapse(this.pending) : '';
+    const text = this.pending && collapse(this.pending);
     if (text !== '') {
       const { element, aside, hidden } = this.place;
       const mostlyLinks = this.pendingInLinks > text.length / 2;
@@ -93,5 +117,6 @@ export class TextReader {
     }
     this.pending = '';
     this.pendingInLinks = 0;
+    if (separates && this.captures.length > 0) this.add(' ');
   }
 }

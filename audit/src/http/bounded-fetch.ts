@@ -110,13 +110,20 @@ export async function boundedFetch(address: string, options: FetchOptions): Prom
   }
 }
 
-/** Decodes a body as a browser would: by its byte-order mark, its header, then its markup. */
-export function textOf({ headers, body }: Pick<Answer, 'headers' | 'body'>): string {
+type Body = Pick<Answer, 'headers' | 'body'>;
+
+const byteOrderMark = 3;
+
+export function encodingOptions({ headers, body }: Body) {
   const type = headers['content-type'] ?? '';
-  return decodeBuffer(body, {
-    // JSON may quote a <meta charset> that is not about itself.
-    maxBytes: type.includes('json') ? 3 : 65_536,
+  // The search for a <meta charset> is slow, so it covers only the head, and only if it can matter.
+  const head = () => Math.max(1024, body.subarray(0, 65_536).indexOf('</head>') + 1 || 65_536);
+  return {
+    maxBytes: /json|charset="?utf-8/i.test(type) ? byteOrderMark : head(),
     transportLayerEncodingLabel: /charset=["']?([^\s"';,]+)/i.exec(type)?.[1],
     defaultEncoding: 'utf-8',
-  });
+  };
 }
+
+/** Decodes a body as a browser would: by its byte-order mark, its header, then its markup. */
+export const textOf = (answer: Body) => decodeBuffer(answer.body, encodingOptions(answer));

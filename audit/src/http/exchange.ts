@@ -69,7 +69,8 @@ export function exchange(url: URL, request: Exchange): Promise<Answer> {
     signal?.addEventListener('abort', onAbort);
 
     dispatcher.dispatch(
-      { origin: url.origin, path: url.pathname + url.search, method, headers, body },
+      // undici would otherwise close the connection after every HEAD.
+      { origin: url.origin, path: url.pathname + url.search, method, headers, body, reset: false },
       {
         onRequestStart(controller) {
           running = controller;

@@ -18,7 +18,7 @@ function opening(paragraphs: string[]): string {
 }
 
 /** Possible descriptions, best first. The caller takes the first that fits and is not in use. */
-export function draftDescriptions(page: Page, rule: string, material: Material): string[] {
+export function* draftDescriptions(page: Page, rule: string, material: Material) {
   const { name, town } = material.businessOf(page);
   const prose = material.own(page.paragraphs).filter((text) => !smallPrint.test(text));
   const current = page.description ?? '';
@@ -29,12 +29,13 @@ export function draftDescriptions(page: Page, rule: string, material: Material):
     ...prose.map((_, index) => prose.slice(index)),
   ];
   const business = [name, town].filter(Boolean).join(', ');
-  return sources.flatMap((paragraphs) => {
+  for (const paragraphs of sources) {
     const [first = ''] = paragraphs;
     const whole = opening([...new Set(paragraphs)]);
-    const signed = whole && name && !whole.includes(name) ? [`${whole} ${business}.`] : [];
+    yield whole;
+    if (whole && name && !whole.includes(name)) yield `${whole} ${business}.`;
     // A paragraph that ends in a colon leads up to something that the description would lack.
-    const cut = fitsSnippet(first, 'description') && first.endsWith(':') ? [] : [first];
-    return [whole, ...signed, ...cut.map((text) => cutToSnippet(text, 'description'))];
-  });
+    const cut = cutToSnippet(first, 'description');
+    if (!cut.endsWith(':')) yield cut;
+  }
 }

@@ -40,12 +40,13 @@ export class Proposer {
     }
   }
 
-  private take(drafts: string[], part: SnippetPart): string | null {
-    const draft = drafts.find(
-      (text) =>
-        !this.taken.has(text.toLowerCase()) && fitsSnippet(text, part) && !isTooShort(text, part),
-    );
-    if (draft) this.taken.add(draft.toLowerCase());
-    return draft ?? null;
+  private take(drafts: Iterable<string>, part: SnippetPart): string | null {
+    for (const draft of drafts) {
+      const key = draft.toLowerCase();
+      if (this.taken.has(key) || !fitsSnippet(draft, part) || isTooShort(draft, part)) continue;
+      this.taken.add(key);
+      return draft;
+    }
+    return null;
   }
 }

@@ -9,5 +9,11 @@ export const canonicalNoindex: Rule = {
   why: 'The page sends Google to another that is marked noindex, so neither may appear in search.',
   fix: 'Point the canonical link at the page itself, or remove noindex from the other page.',
   checkSite: (page, site) =>
-    canonicalFinding(page, site, (named) => named.page?.noindex && page.url),
+    canonicalFinding(
+      page,
+      site,
+      ({ page: named }) =>
+        // A copy of a hidden page is rightly hidden with it.
+        named?.noindex && named.fingerprint !== page.fingerprint && page.url,
+    ),
 };

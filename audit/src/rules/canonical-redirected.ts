@@ -12,7 +12,8 @@ export const canonicalRedirected: Rule = {
   checkSite: (page, site) =>
     canonicalFinding(page, site, (named) => {
       const end = named.redirect && destinationOf(named)?.page;
-      // A redirect to some other page, such as the home page, says nothing about this one.
-      return end && (end.fingerprint === page.fingerprint ? end.url : page.url);
+      if (!end || end.fingerprint === page.fingerprint) return end?.url;
+      // Sites send retired addresses to the home page. Any other page may or may not be the original.
+      return end.target === site.crawl.start ? page.url : true;
     }),
 };

@@ -1,8 +1,7 @@
+import { isTemplateBlank } from '../facts/page-facts';
 import type { Rule } from '../rule';
 
 const mistyped = /^(https?:\/\/https?:?\/\/|(htp|htps|ttps?|hhttps?|htttps?|httpss):)/;
-/** A template's blank, which a script fills in. */
-const unfinished = /\{\{|\$\{|<%/;
 
 export const linkMalformed: Rule = {
   id: 'link-malformed',
@@ -13,6 +12,6 @@ export const linkMalformed: Rule = {
   fix: 'Retype the address, starting with https://.',
   checkPage: ({ links }) =>
     links
-      .filter(({ href, url }) => (url === null ? !unfinished.test(href) : mistyped.test(url)))
+      .filter(({ href, url }) => (url === null ? !isTemplateBlank(href) : mistyped.test(url)))
       .map(({ href }) => ({ element: href, current: href })),
 };

@@ -3,7 +3,11 @@ import { destinationOf } from '../crawl/target';
 import type { Rule } from '../rule';
 import type { Site } from '../site';
 
-function linkedPages(site: Site): Set<Page> {
+/** Null where scripts draw the menu or whole pages, whose links the crawl cannot see. */
+function linkedPages(site: Site): Set<Page> | null {
+  const { start, targets } = site.crawl;
+  if (!start.page?.links.some((link) => link.kind === 'page')) return null;
+  if ([...targets.values()].some(({ state }) => state === 'needsRendering')) return null;
   const linked = new Set<Page>();
   for (const page of site.pages) {
     const ends = page.links.map((link) => destinationOf(link)?.page);
@@ -27,6 +31,6 @@ export const orphanPage: Rule = {
   needs: ['wholeSite', 'sitemaps'],
   checkSite(page, site) {
     if (!page.target.inSitemap || page.target === site.crawl.start) return null;
-    return !site.once(linkedPages, () => linkedPages(site)).has(page) && {};
+    return site.once(linkedPages, () => linkedPages(site))?.has(page) === false && {};
   },
 };

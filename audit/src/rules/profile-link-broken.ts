@@ -1,4 +1,4 @@
-import { profileLink } from '../crawl/crawl-site';
+import { profileLink } from '../crawl/start';
 import { destinationOf } from '../crawl/target';
 import type { Rule } from '../rule';
 

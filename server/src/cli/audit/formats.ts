@@ -1,4 +1,4 @@
-import type { AuditIssue, AuditResult } from '@local-seo/audit/audit-result';
+import type { AuditedPage, AuditIssue, AuditResult } from '@local-seo/audit/audit-result';
 import { ruleCatalogue } from '@local-seo/audit/rule-catalogue';
 import { toCsv } from '../../platform/csv';
 
@@ -12,9 +12,20 @@ function* batches<Item>(items: Item[]) {
 }
 
 /** One page or issue a line, in pieces, so that a large result is never held as one string. */
-export function* asJson({ pages, issues, ...summary }: AuditResult) {
-  yield JSON.stringify(summary, null, 2).slice(0, -2);
-  for (const [name, items] of Object.entries<object[]>({ pages, issues })) {
+export function* asJson(result: AuditResult) {
+  const { pages, issues } = result;
+  yield JSON.stringify(
+    result,
+    ['siteUrl', 'outcome', 'message', 'cms', 'healthScore', 'pagesCrawled'],
+    2,
+  ).slice(0, -2);
+  const answered = ({ state, status }: AuditedPage) => status !== null && state !== 'redirected';
+  const lists = {
+    pages: pages.filter(answered),
+    otherAddresses: pages.filter((page) => !answered(page)),
+    issues,
+  };
+  for (const [name, items] of Object.entries<object[]>(lists)) {
     yield `,\n  "${name}": [`;
     for (const { batch, isFirst } of batches(items)) {
       yield (isFirst ? '' : ',') + batch.map((item) => `\n    ${JSON.stringify(item)}`).join(',');
