@@ -136,6 +136,24 @@ describe('the inbox', () => {
     expect(await t.query('select from alerts where user_id = $1', [member.userId])).toHaveLength(1);
   });
 
+  it('tells a limited member only of the orders that they can see', async () => {
+    const owner = await onboard([{}, {}]);
+    const [north, south] = owner.locations.map(({ id }) => id);
+    const member = await join(owner, 'manager', [north]);
+    for (const [title, locationIds] of Object.entries({ North: [north], Both: [north, south] })) {
+      const [{ id: orderId }] = await t.query(
+        `insert into orders (workspace_id, location_ids, product, state, scope, lines, quantity,
+           unit_cents, amount_cents, currency, created_at, expires_at)
+         values ($1, $2, 'citations', 'failed', '', '[]', 1, 1, 1, 'USD', now(), now()) returning id`,
+        [owner.workspaceId, locationIds],
+      );
+      const target = { type: 'order', orderId };
+      await raise(news(owner, { kind: 'order', title, target, locationId: null }));
+    }
+    expect([await titles(member.api), pushed(member.token)]).toEqual([['North'], ['North']]);
+    expect(await titles(owner.api)).toEqual(['Both', 'North']);
+  });
+
   it('loses an alert with its location', async () => {
     const user = await onboard();
     await raise(news(user));

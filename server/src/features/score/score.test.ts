@@ -5,6 +5,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { startTestServer } from '../../../test/server';
 import { DAY } from '../../platform/clock';
+import { recomputeScoresAndSwings } from './recompute';
 
 /** A Wednesday: the week that began on 8 March has just settled. */
 const TODAY = '2027-03-17';
@@ -168,6 +169,17 @@ describe('swings', () => {
     expect([plain, choosy, tolerant].map(({ pushes }) => pushes().length)).toEqual([1, 1, 1]);
     await daysPass(1);
     expect(await seen()).toEqual([[true, true], [true], [true], []]);
+  });
+
+  it('is raised once by several workers at the same time', async () => {
+    const { api, change, pushes, workspaceId, locations } = await watcher({ swing: false });
+    change(since(addDays(today(), -8), { calls: 0 }));
+    await daysPass(1);
+    await api('PATCH /alert-settings', { body: { swing: true } });
+    const changed = { workspaceId, locationIds: [locations[0].id] };
+    await Promise.all([1, 2, 3].map(() => recomputeScoresAndSwings(t.deps, changed)));
+    await t.settle();
+    expect([(await swings(api)).length, pushes().length]).toEqual([1, 1]);
   });
 
   it('is never raised by Google’s lag', async () => {
