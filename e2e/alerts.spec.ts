@@ -47,7 +47,7 @@ test(
     await expectAccessible(page);
 
     // Where a tap on the push leads. The tap itself is tested under the iOS and Android presets.
-    await page.goto(`/alerts/${pushes[0].data.alertId}`);
+    await page.goto(`/alerts/${pushes[0].data.alertId as string}`);
     await expect(page).toHaveURL(/\/metrics\/websiteClicks/);
     await expect(page.getByRole('banner').filter({ visible: true })).toContainText('Mill Street');
     const main = page.getByRole('main').filter({ visible: true });

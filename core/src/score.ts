@@ -14,7 +14,7 @@ export type Input = (typeof signalInputs)[Signal][number];
 export const inputs = signals.flatMap<Input>((signal) => signalInputs[signal]);
 
 type Count = Exclude<Input, 'replyRate' | 'actionsPerView'>;
-export const isCount = (input: Input): input is Count =>
+const isCount = (input: Input): input is Count =>
   input !== 'replyRate' && input !== 'actionsPerView';
 
 /** Weeks that an input is averaged over, and that a location needs before it has a score. */

@@ -21,7 +21,7 @@ export const idFrom = (text: string) =>
   String(10n ** 19n + (createHash('sha256').update(text).digest().readBigUInt64BE() >> 1n));
 
 /** What a location reports each day unless it is given `metrics`. */
-export const steadyMetrics = {
+const steadyMetrics = {
   searchDesktop: 10,
   searchMobile: 30,
   mapsDesktop: 5,

@@ -96,7 +96,7 @@ export function oauthRoutes(directory: Directory, tokens: Tokens) {
       const { error } = authorization.safeParse(c.req.query());
       if (error) return c.html(refusalPage(z.prettifyError(error)), 400);
       const consentUrl = ({ email }: User) =>
-        `${CONSENT_PATH}?${new URLSearchParams({ ...c.req.query(), email })}`;
+        `${CONSENT_PATH}?${new URLSearchParams({ ...c.req.query(), email }).toString()}`;
       return c.html(accountListPage([...directory.users.values()], consentUrl));
     })
     .on(['GET', 'POST'], CONSENT_PATH, async (c) => {

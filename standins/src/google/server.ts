@@ -56,8 +56,6 @@ export async function startGoogle(options: GoogleOptions = {}) {
     /** As when the user removes the app from their Google account. */
     revokeGrant: (email: string) => tokens.revoke(directory.user(email).sub),
     grantedScopes: (email: string) => tokens.grantedScopes(directory.user(email).sub),
-    expireAccessTokens: tokens.expireAccessTokens,
+    expireAccessTokens: () => tokens.expireAccessTokens(),
   };
 }
-
-export type Google = Awaited<ReturnType<typeof startGoogle>>;

@@ -37,7 +37,9 @@ export function createTokens(state: State) {
       setGrant(sub, { ...before, scopes: [...new Set([...before.scopes, ...scopes])] });
     },
     revoke: (sub: string) => setGrant(sub, { scopes: [], generation: grantOf(sub).generation + 1 }),
-    expireAccessTokens: () => void expiries++,
+    expireAccessTokens() {
+      expiries++;
+    },
 
     issue(kind: Claims['kind'], { email, sub }: Pick<User, 'email' | 'sub'>, scopes: string[]) {
       const { generation } = grantOf(sub);

@@ -23,7 +23,7 @@ export const useAlerts = (filters: AlertFilter & { unread?: 'true' }) =>
     refetchInterval: POLL_MS,
   });
 
-export function refreshAlerts() {
+function refreshAlerts() {
   void queryClient.invalidateQueries({ queryKey: ['GET /alerts'] });
   void queryClient.invalidateQueries({ queryKey: ['GET /alerts/unread'] });
 }

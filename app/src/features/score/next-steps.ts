@@ -10,7 +10,7 @@ export const nextSteps: Record<Input, { advice: string; label: string; path: str
   mapViews: {
     advice: 'The same name, address and phone in every directory helps Maps trust your listing.',
     label: 'Check your citations',
-    path: '/growth',
+    path: '/growth?product=citations',
   },
   websiteClicks: {
     advice: 'Make sure that your profile links to a page that works.',
@@ -35,7 +35,7 @@ export const nextSteps: Record<Input, { advice: string; label: string; path: str
   directions: {
     advice: 'Make sure that your address is right wherever you are listed.',
     label: 'Check your citations',
-    path: '/growth',
+    path: '/growth?product=citations',
   },
   actionsPerView: {
     advice: 'People read reviews before they call or visit, and notice the replies.',

@@ -35,7 +35,10 @@ describe('the score', () => {
     expect(current.inputs.calls).toEqual({ value: 35, reference: 70, score: 50, judged: 1 });
     expect(trend.map(({ conversion }) => conversion)).toEqual([
       ...Array(8).fill(100),
-      ...[94, 88, 81, 75],
+      94,
+      88,
+      81,
+      75,
     ]);
     expect(trend[0].week).toBe('2026-12-21');
   });
