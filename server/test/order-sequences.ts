@@ -18,7 +18,15 @@ import { issues, pages, sites } from '../src/features/sites/schema';
 import { HOUR, MINUTE } from '../src/platform/clock';
 import { startTestServer } from './server';
 
-const ROUNDS = 5;
+/** Any step can come in any round after the first, but these are added to the draw. */
+const likelier = [
+  [],
+  Array(8).fill('pay'),
+  ['retryAndPay', 'retryAndPay', 'capture', 'refund', 'refund'],
+  ['retryAndPay', 'capture', 'refund', 'refund', 'refund'],
+  ['capture', 'refund', 'refund', 'refund', 'refund'],
+];
+const ROUNDS = likelier.length;
 const limit = pLimit(6);
 const inParallel = (items, work) => Promise.all(items.map((item) => limit(() => work(item))));
 
@@ -163,7 +171,7 @@ async function runWave(world, seeds) {
     }
   }
 
-  const restartIn = dice.whole(1, ROUNDS - 1);
+  const [restartIn, timeoutIn] = [dice.whole(1, ROUNDS - 1), dice.whole(1, ROUNDS - 1)];
   for (let round = 0; round < ROUNDS; round++) {
     t.square.behave();
     const trouble =
@@ -171,15 +179,15 @@ async function runWave(world, seeds) {
     t.square.behave({ holdsWebhooks: true, ...(trouble && { [trouble]: true }) });
     await inParallel(sequences, async (sequence) => {
       const steps = stepsOf(world, sequence);
-      const name =
-        round === 0 ? 'doubleTap' : sequence.dice.pick([...Object.keys(steps), 'pay', 'refund']);
+      const choices = [...Object.keys(steps), ...likelier[round]];
+      const name = round === 0 ? 'doubleTap' : sequence.dice.pick(choices);
       sequence.steps.push(name);
       await Promise.resolve(steps[name]()).catch(shrug);
     });
     await scatterWebhooks(t, dice);
     // Jobs are still queued when the server stops, and webhooks find nobody there.
     if (round === restartIn) await t.restart(() => scatterWebhooks(t, dice));
-    await passTime(dice.pick([0, 0, 31]) * MINUTE);
+    await passTime(round === timeoutIn ? 31 * MINUTE : 0);
   }
 
   // Square recovers, and whatever it has not yet delivered is lost.

@@ -61,6 +61,15 @@ export function openSeller(file?: string) {
   const refundsOf = (payment: Payment) =>
     books.refunds.filter((refund) => refund.payment_id === payment.id);
 
+  let nextWrite: NodeJS.Timeout | undefined;
+  function flush() {
+    clearTimeout(nextWrite);
+    nextWrite = undefined;
+    if (!file) return;
+    writeFileSync(`${file}.new`, JSON.stringify(books));
+    renameSync(`${file}.new`, file);
+  }
+
   return {
     ...books,
     tendersOf,
@@ -70,11 +79,9 @@ export function openSeller(file?: string) {
       refundsOf(payment)
         .filter(({ status }) => status === 'PENDING' || status === 'COMPLETED')
         .reduce((sum, refund) => sum + refund.amount_money.amount, 0),
-    save() {
-      if (!file) return;
-      writeFileSync(`${file}.new`, JSON.stringify(books));
-      renameSync(`${file}.new`, file);
-    },
+    flush,
+    /** Soon, so that a burst of sales is one write. */
+    save: () => void (nextWrite ??= setTimeout(flush, 1000)),
   };
 }
 

@@ -27,6 +27,7 @@ export async function startSquare(options: SquareOptions = {}) {
   return {
     ...server,
     ...till,
+    close: () => server.close().then(seller.flush),
     seller,
     accessToken: ACCESS_TOKEN,
     locationId: LOCATION_ID,

@@ -3,7 +3,7 @@ import { formatMoney } from '@local-seo/core/money';
 import { orderName, productWords } from '@local-seo/core/orders';
 import Receipt from 'lucide-react-native/icons/receipt';
 
-import { go, goToPath } from '../../navigation/go';
+import { go } from '../../navigation/go';
 import { formatDate } from '../../platform/format';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -51,7 +51,7 @@ export function OrdersScreen() {
               icon={Receipt}
               title="No orders yet"
               message="What you buy is listed here, with its receipt."
-              action={{ label: 'See what we offer', onPress: () => goToPath('/growth') }}
+              action={{ label: 'See what we offer', onPress: () => go('Growth') }}
             />
           ) : (
             <Card flush>
