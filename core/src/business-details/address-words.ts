@@ -2,18 +2,21 @@ import { fold, spellings, wordsOf } from './words';
 
 export const streetTypes = spellings(`st street str saint, rd road, ave avenue av, blvd boulevard
   bvd boul bd, dr drive drv doctor, ln lane, ct court crt, pl place, sq square, ter terrace terr tce,
-  cres crescent cr, cl close, cir circle, pkwy parkway pky, hwy highway, fwy freeway, expy expressway,
-  tpke turnpike, trl trail, way wy, pde parade, cct circuit, esp esplanade, gdns gardens, gr grove grv,
+  cres crescent cr, cl close, cir circle, pkwy parkway pky pwy, hwy highway, fwy freeway, expy expressway expwy,
+  tpke turnpike, trl trail tr, way wy, pde parade, cct circuit, esp esplanade, gdns gardens, gr grove grv,
   plz plaza, aly alley, rte route rt, xing crossing, mews, row, walk, quay, loop, pike, broadway bway,
   rue, ch chemin, cswy causeway, cv cove, mall`);
 
-export const directions =
-  spellings(`n north nth nord, s south sth sud, e east est estate, w west ouest o,
-  ne northeast, nw northwest, se southeast, sw southwest`);
+// These lead with the whole word, so that "Lk View" and "Lakeview" run together alike.
+export const directions = spellings(`north n nth nord, south s sth sud, east e est estate,
+  west w ouest o, northeast ne, northwest nw, southeast se, southwest sw`);
 
-const otherWords = spellings(`mt mount, ft fort, pt point, hts heights, ctr center centre, pk park,
-  ste sainte, jr junior, gt great, ind industrial, hse house, spgs springs, bch beach, bus business,
-  on upon, 1 first one, 2 second two, 3 third three, 4 fourth four, 5 fifth five, 6 sixth six,
+const otherWords = spellings(`mount mt, fort ft, point pt, heights hts, center centre ctr, park pk,
+  sainte ste, junior jr, great gt, industrial ind, house hse, springs spgs, beach bch, business bus,
+  junction jct, ridge rdg, valley vly, lake lk, mountain mtn, creek crk, village vlg, hill hl,
+  extension ext, bypass byp, green grn, station stn, market mkt, upper upr, lower lwr, little lt,
+  harbor harbour hbr, corner cnr, township twp, island is, spring spg, bridge br, view vw, on upon,
+  1 first one, 2 second two, 3 third three, 4 fourth four, 5 fifth five, 6 sixth six,
   7 seventh seven, 8 eighth eight, 9 ninth nine, 10 tenth ten, 11 eleventh, 12 twelfth,
   13 thirteenth, 14 fourteenth, 15 fifteenth, 16 sixteenth, 17 seventeenth, 18 eighteenth,
   19 nineteenth, 20 twentieth`);
@@ -26,6 +29,7 @@ const phrases: [RegExp, string][] = [
   [/\bus\W+(highway|hwy|route|rte?)\b/g, 'us'],
   [/\bstate (highway|hwy|route|rte?|road|rd)\b/g, 'sr'],
   [/\b(county|co)\W+(road|rd)\b/g, 'cr'],
+  [/\bo (?=\p{L}{3})/gu, 'o'],
   [/\binterstate\b/g, 'i'],
   [/\bmartin luther king\b/g, 'mlk'],
   [/\bnew york city\b|\bnyc\b/g, 'new york'],
@@ -111,6 +115,6 @@ export const subpremises = {
   building: [String.raw`\b(?:building|bldg|block)\.? (${unitId})`],
   box: [String.raw`\b(?:g?p\.? ?o\.? ?|post office )?box #?(\d+)`],
   unit: [
-    String.raw`(?:\b(?:${unitNames})(?![a-z])\.? ?(?:#|no\.? )?|#|\bu(?=\d)|(?<=\d.{3,60}, ?)no\. ?(?=\d+,|\d+$)) ?(${unitId})`,
+    String.raw`(?:\b(?:${unitNames})(?![a-z])\.? ?(?:#|no\.? )?|#|\bu(?= ?\d)|(?<=\d.{3,60}, ?)no\. ?(?=\d+,|\d+$)) ?(${unitId})`,
   ],
 };

@@ -38,14 +38,14 @@ function read(address: string, country: string | null) {
   for (const [kind, patterns] of Object.entries(subpremises)) {
     for (const pattern of patterns) {
       rest = rest.replace(new RegExp(pattern, 'gi'), (_, id: string) => {
-        parts.push(`${kind} ${key(id).replace(/^g$/, 'ground')}`);
+        parts.push(`${kind} ${key(id.replace(/^0+(?=\d)/, ''))}`);
         return COMMA;
       });
     }
   }
   const segments = rest.replace(/(?<=(?:^|,) ?\d+[a-z]?),/i, '').split(/[,\n|·•]/);
   return {
-    parts: parts.sort().join(),
+    parts: [...new Set(parts)].sort().join(),
     segments: segments.map(addressWords).filter(({ length }) => length),
   };
 }
@@ -53,9 +53,12 @@ function read(address: string, country: string | null) {
 /** Takes the postal code out, and says whether it is this one. Null when either side lacks it. */
 function takePostalCode(
   { lines, postalCode }: PostalAddress,
-  written: string,
+  typed: string,
   country: string | null,
 ) {
+  // A spreadsheet along the way often drops a ZIP code's leading zero.
+  const short = country === 'US' && /^0\d{4}/.test(postalCode ?? '') && postalCode?.slice(1, 5);
+  const written = short ? typed.replace(new RegExp(`\\b${short}$`), `0${short}`) : typed;
   const outward = country === 'GB' ? String.raw`|\b[A-Z]{1,2}\d[A-Z\d]?\b(?=\W*(?:UK\W*)?$)` : '';
   const pattern = `(?<=[a-z].*)(?<!(?:#|box|suite|ste\\.?|unit) ?)(?:${postalCodePattern(country)}(?=\\D*$)${outward})`;
   const match = new RegExp(pattern, 'i').exec(written);
@@ -77,12 +80,32 @@ function takePostalCode(
   };
 }
 
-/** "1234 Rue Peel Ouest" is also "1234 Peel St W". */
-function spellingsOfLine(words: string[]) {
-  const [number = '', type = '', ...name] = words;
-  if (!streetTypes.has(type) || type === 'st' || name.length === 0) return [joinWords(words)];
-  const direction = directions.has(name.at(-1) ?? '') ? name.splice(-1) : [];
-  return [words, [number, ...name, type === 'rue' ? 'st' : type, ...direction]].map(joinWords);
+/** The ways to write one line of our address that no list of abbreviations covers. */
+function spellingsOfLine(words: string[], region: string, country: string | null) {
+  const [number = '', second = '', ...name] = words;
+  // A state's road is also called by the state: "NJ-17".
+  const spellings = [words, words.map((word) => (word === 'sr' ? region : word))];
+  // Queens writes its house numbers as "37-12" or "3712".
+  if (/^\d{1,3} \d\d$/.test(`${number} ${second}`) && region === 'ny') {
+    spellings.push([number + second, ...name]);
+  }
+  if (country === 'CA' && name.length > 0) {
+    const direction = directions.has(name.at(-1) ?? '') ? name.splice(-1) : [];
+    // "1234 Rue Peel Ouest" is "1234 Peel St W", and "West Georgia St" is "Georgia St W".
+    if (second === 'rue') spellings.push([number, ...name, 'st', ...direction]);
+    else if (directions.has(second)) spellings.push([number, ...name, ...direction, second]);
+    else if (streetTypes.has(second)) spellings.push([number, ...name, second, ...direction]);
+    spellings.push([number, ...direction, second, ...name]);
+  }
+  return [...new Set(spellings.map(joinWords))];
+}
+
+/** Beside the right postal code, "Newcastle" is Newcastle upon Tyne, and "Quebec City" is Québec. */
+function spellingsOfTown(town: string, hasOurCode: boolean) {
+  const short = town.replace(/^city of |[ -](city|(up)?on[ -].+|under[ -].+)$/gi, '');
+  return (hasOurCode ? [town, short, `${short} city`, `city of ${short}`] : [town])
+    .map(key)
+    .filter(Boolean);
 }
 
 interface Part {
@@ -118,24 +141,15 @@ function fits(words: string[], parts: Part[], isHarmless: (name: string[]) => bo
   return !!canSkip && fits(words.slice(end), parts, isHarmless);
 }
 
-/**
- * Whether a written address is this one. Abbreviations, punctuation, the place of a suite, and
- * leaving out the town, region, postal code or a building's name make no difference. Another
- * number, street, suite, town, region or postal code does, and so does a missing suite.
- */
-export function sameAddress(address: PostalAddress, written: string, country: string | null) {
-  const code = takePostalCode(
-    address,
-    written
-      .replace(/[^\S\n]+/g, ' ')
-      .trim()
-      .slice(0, MAX_LENGTH),
-    country,
-  );
-  const wanted = read(address.lines.join(', '), country);
-  const found = read(code.rest, country);
-  if (code.same === false || wanted.parts !== found.parts) return false;
+type Read = ReturnType<typeof read>;
 
+function sameStreet(
+  address: PostalAddress,
+  wanted: Read,
+  found: Read,
+  hasOurCode: boolean | null,
+  country: string | null,
+) {
   const regions = regionNames.get(country ?? '') ?? [];
   const region = key(address.region ?? '');
   const elsewhere = new Set([...regions, ...countryNames.values()].flat());
@@ -147,7 +161,7 @@ export function sameAddress(address: PostalAddress, written: string, country: st
   const words = [COMMA, ...found.segments.flatMap((segment) => [...segment, COMMA])];
   const numbered = wanted.segments.map((line) => line.some((word) => /\d/.test(word)));
   const hasNumber = numbered.includes(true);
-  const town = [key(address.town ?? '')].filter(Boolean);
+  const town = spellingsOfTown(address.town ?? '', hasOurCode === true);
 
   // Unknown names are harmless only beside our town, and where it cannot be a namesake.
   const fitsWith = (anchor: number, allowsOther: boolean) =>
@@ -155,7 +169,7 @@ export function sameAddress(address: PostalAddress, written: string, country: st
       words,
       [
         ...wanted.segments.map((line, index) => ({
-          spellings: spellingsOfLine(line),
+          spellings: spellingsOfLine(line, region, country),
           isNeeded: numbered[index] || index === anchor,
           allowsOther: hasNumber && index === 0,
         })),
@@ -176,6 +190,36 @@ export function sameAddress(address: PostalAddress, written: string, country: st
       : wanted.parts
         ? [...wanted.segments.keys()]
         : [0];
-  const isPlaced = code.same === true || country === 'GB';
+  const isPlaced = hasOurCode === true || country === 'GB';
   return anchors.some((anchor) => fitsWith(anchor, false) || (isPlaced && fitsWith(anchor, true)));
+}
+
+/**
+ * Whether a written address is this one. Abbreviations, punctuation, the place of a suite, and
+ * leaving out the town, region, postal code or a building's name make no difference. Another
+ * number, street, suite, town, region or postal code does, and so does a missing suite.
+ */
+export function sameAddress(address: PostalAddress, written: string, country: string | null) {
+  const code = takePostalCode(
+    address,
+    written
+      .replace(/[^\S\n]+/g, ' ')
+      .trim()
+      .slice(0, MAX_LENGTH),
+    country,
+  );
+  const wanted = read(address.lines.join(', '), country);
+  const found = read(code.rest, country);
+  if (code.same === false) return false;
+  if (wanted.parts === found.parts) return sameStreet(address, wanted, found, code.same, country);
+
+  // Directories often keep a unit's number and drop the word for it.
+  const [, unit] = /^unit (\d[^,]*)$/.exec(wanted.parts) ?? [];
+  if (!unit || found.parts) return false;
+  const { segments } = wanted;
+  const id = addressWords(unit);
+  return [
+    [id, ...segments],
+    [...segments, id],
+  ].some((lines) => sameStreet(address, { ...wanted, segments: lines }, found, code.same, country));
 }

@@ -3,6 +3,7 @@ import { closest, type Finding, fold, spellings, wordsOf } from './words';
 const shortForms = spellings(`and n, st saint street, dr doctor, mt mount, ft fort,
   center centre ctr, bros brothers, assoc associates assocs association, services svcs,
   service svc, intl international, rd road, ave avenue, mgmt management, dept department,
+  mfg manufacturing, natl national, univ university, hosp hospital, ins insurance, grp group,
   1 one, 2 two, 3 three, 4 four, 5 five, 6 six, 7 seven, 8 eight, 9 nine, 10 ten`);
 
 const legalForms = spellings(`inc incorporated, llc, llp, lp, pllc, pc, pa, plc, ltd limited ltee,
