@@ -33,6 +33,7 @@ export type Business = z.output<typeof businessSchema>;
 const reviewSchema = z.object({
   id: idSchema,
   locationId: idSchema,
+  connectionId: idSchema.nullable(),
   business: businessSchema,
   /** Null when Google gives none. */
   rating: z.int().nullable(),
@@ -71,7 +72,6 @@ export type Review = z.output<typeof reviewSchema>;
 const reviewDetailSchema = reviewSchema.extend({
   /** The location's latest replies, which a suggestion should not repeat. */
   recentReplies: z.array(z.string()),
-  connectionId: idSchema.nullable(),
 });
 export type ReviewDetail = z.output<typeof reviewDetailSchema>;
 
@@ -126,10 +126,12 @@ export type ReviewSync = z.output<typeof syncSchema>;
 
 const storable = z.string().regex(/^[^\0]*$/, 'Remove the invisible null character.');
 
-export const replyTextSchema = storable
+const replyTextSchema = storable
   .trim()
   .min(1, 'Write a reply first.')
   .refine(isWithinReplyLimit, 'Google takes at most 4,096 bytes. Shorten the reply.');
+
+export const replyFormSchema = z.object({ text: replyTextSchema });
 
 export const replySettingsSchema = z.object({
   tone: z.enum(tones),
@@ -210,7 +212,7 @@ export const reviewsApi = defineApi({
   'PUT /reviews/{reviewId}/reply': {
     summary: "Send a reply to Google or, where that needs a manager's approval, submit it",
     ...respond,
-    body: z.object({ text: replyTextSchema, replaces: versionSchema.nullable().default(null) }),
+    body: replyFormSchema.extend({ replaces: versionSchema.nullable().default(null) }),
   },
   'DELETE /reviews/{reviewId}/reply': {
     summary: 'Delete the reply from Google',

@@ -56,6 +56,7 @@ async function readReviews(tx: Tx, ids: string[]): Promise<Review[]> {
   const rows = await tx
     .select({
       review: reviewColumns,
+      connectionId: locations.connectionId,
       name: locations.title,
       phone: sql<string | null>`${locations.profile} ->> 'phone'`,
       website: sql<string | null>`${locations.profile} ->> 'website'`,
@@ -73,7 +74,7 @@ async function readReviews(tx: Tx, ids: string[]): Promise<Review[]> {
     .where(anyOf(reviews.id, ids))
     .orderBy(...newestFirst);
 
-  return rows.map(({ review, draft, writer, assignee, categories, ...business }) => {
+  return rows.map(({ review, draft, writer, assignee, connectionId, categories, ...business }) => {
     const { id, locationId, rating, author, text, translation, createdAt, updatedAt } = review;
     const { replyText, replyState, repliedAt } = review;
     // Google may move a review's update time when it is answered, which is no edit.
@@ -83,6 +84,7 @@ async function readReviews(tx: Tx, ids: string[]): Promise<Review[]> {
     return {
       id,
       locationId,
+      connectionId,
       business: { ...business, isHealth: isHealthBusiness(categories ?? []) },
       rating,
       author,
@@ -110,10 +112,6 @@ async function readReviews(tx: Tx, ids: string[]): Promise<Review[]> {
 export async function readReview(tx: Tx, reviewId: string): Promise<ReviewDetail> {
   const review = found((await readReviews(tx, [reviewId]))[0], 'review');
   const { locationId } = review;
-  const [location] = await tx
-    .select({ connectionId: locations.connectionId })
-    .from(locations)
-    .where(eq(locations.id, locationId));
   const recent = await tx
     .select({ text: reviews.replyText })
     .from(reviews)
@@ -127,7 +125,7 @@ export async function readReview(tx: Tx, reviewId: string): Promise<ReviewDetail
     .orderBy(desc(replyDrafts.updatedAt))
     .limit(RECENT_REPLIES);
   const recentReplies = [...unsent, ...recent].flatMap(({ text }) => text ?? []);
-  return { ...review, ...location!, recentReplies };
+  return { ...review, recentReplies };
 }
 
 function hasStatus(tx: Tx, actor: Actor, status: ReviewStatus | undefined): SQL | undefined {
