@@ -28,8 +28,9 @@ const isSending = (review: Review | undefined) => review?.draft?.state === 'send
 export const useReviews = (filter: Filter) =>
   useInfiniteQuery({
     queryKey: [...LISTS.queryKey, filter],
-    queryFn: ({ pageParam }) => api('GET /reviews', { query: { ...filter, after: pageParam } }),
-    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam }) =>
+      api('GET /reviews', { query: { ...filter, after: pageParam ?? undefined } }),
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
     select: reviewsIn,
     placeholderData: keepPreviousData,

@@ -1,6 +1,6 @@
 import type { Review } from '@local-seo/core/api/reviews';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 
 import { useOnline } from '../../platform/online';
 import { Button } from '../../ui/button';
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function ReviewList({ query, openId, onOpen, onRefresh, header, empty }: Props) {
-  const list = useRef<FlashListRef<Review>>(null);
+  const list = useRef<FlatList<Review>>(null);
   const online = useOnline();
   const [refreshing, setRefreshing] = useState(false);
   const showsLocation = useSelected().locations?.length !== 1;
@@ -39,7 +39,7 @@ export function ReviewList({ query, openId, onOpen, onRefresh, header, empty }: 
     const review = reviews[index];
     if (!review) return;
     open(review);
-    void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   }
   function open(review: Review) {
     opened.current = review;
@@ -64,14 +64,18 @@ export function ReviewList({ query, openId, onOpen, onRefresh, header, empty }: 
     );
   }
 
+  // Not FlashList: on the web its recycled rows leave the order in which Tab and screen readers go.
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={reviews}
       extraData={`${openId}${showsLocation}`}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={7}
+      onScrollToIndexFailed={({ index, averageItemLength }) =>
+        list.current?.scrollToOffset({ offset: index * averageItemLength })
+      }
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       refreshing={refreshing}

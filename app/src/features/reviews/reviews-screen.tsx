@@ -146,7 +146,9 @@ export function ReviewsScreen() {
       {desktop && top}
       {desktop ? (
         <Row grow gap={16} align="stretch" style={{ marginBottom: -24 }}>
-          <View style={{ width: '40%' }}>{list}</View>
+          <View key={JSON.stringify(filter)} style={{ width: '40%' }}>
+            {list}
+          </View>
           <ScrollView
             key={openId}
             tabIndex={0}

@@ -43,7 +43,7 @@ export function createLlm(env: Env) {
     });
 
   /** The model's whole answer. Throws when it fails, is late or was cut off. */
-  async function complete(instructions: string, input: string) {
+  const complete = async (instructions: string, input: string) => {
     const { chat } = await (client ??= load());
     const completion = await chat.completions.create(
       {
@@ -62,7 +62,7 @@ export function createLlm(env: Env) {
     }
     // Local reasoning models put their thinking first.
     return choice.message.content.split('</think>').at(-1)!.trim();
-  }
+  };
 
   return {
     complete,
