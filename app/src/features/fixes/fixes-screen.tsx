@@ -1,7 +1,7 @@
 import { fixStates } from '@local-seo/core/fixes';
 import Wrench from 'lucide-react-native/icons/wrench';
 
-import { go, goToPath, useParams, useSetParams } from '../../navigation/go';
+import { go, useParams, useSetParams } from '../../navigation/go';
 import { formatNumber, plural } from '../../platform/format';
 import { useCan } from '../../platform/session';
 import { Banner } from '../../ui/banner';
@@ -56,7 +56,7 @@ export function FixesScreen() {
   const { siteId } = params;
   const state = fixStates.find((known) => known === params.state);
   const fixes = useFixes(siteId, { state });
-  const toSite = { label: 'See the site’s issues', onPress: () => goToPath(`/seo/${siteId}`) };
+  const toSite = { label: 'See the site’s issues', onPress: () => go('Site', { siteId }) };
 
   return (
     <Screen narrow>

@@ -3,7 +3,7 @@ import { fixesApi } from '@local-seo/core/api/fixes';
 
 import { implement, onEvent, onJob, onSchedule, type Feature } from '../../platform/feature';
 import { orderPaid } from '../orders/events';
-import { crawlStored } from '../sites/events';
+import { crawlStored, siteRemoved } from '../sites/events';
 import { dropFix, overwriteFix, publishFixes, retryFixes, undoFix } from './actions';
 import { APPROVAL_PATH, finishApproval, handleApproval, startApproval } from './approval';
 import {
@@ -15,7 +15,7 @@ import {
 } from './connection';
 import { runFixesJob, wakeFixesJob } from './events';
 import { listFixes } from './listing';
-import { fulfil } from './payment';
+import { fulfil, refundUnused } from './payment';
 import { pluginZip } from './plugin-zip';
 import { previewFixes } from './preview';
 import { markReopened, runFixes, sweepFixes, wakeFixes } from './run';
@@ -62,6 +62,7 @@ export const fixesFeature: Feature = {
     onJob(wakeFixesJob, wakeFixes),
     onSchedule('* * * * *', 'sweep-fixes', sweepFixes),
     onEvent(orderPaid, 'fulfil-auto-fix', fulfil, { retries: 60 }),
+    onEvent(siteRemoved, 'refund-unused-auto-fix', refundUnused),
     onEvent(crawlStored, 'mark-reopened-fixes', (deps, { reopenedIssueIds, ...scope }) =>
       markReopened(deps, scope, reopenedIssueIds),
     ),

@@ -1,133 +1,83 @@
-import type { PageFacts } from '@local-seo/audit/facts/page-facts';
-
 import type { Deps } from '../../deps';
-import { CmsError } from '../../providers/cms/cms';
-import { coveringOrder, reportProgress } from '../orders/selling';
+import { CmsError, type Cms } from '../../providers/cms/cms';
+import { coveringOrder } from '../orders/selling';
 import type { Link } from './connection';
 import type { SiteScope } from './events';
 import { fetchLivePage, liveValues, wasAudited } from './live-page';
-import { afterError, awaitOwner, showsFix, showsUndo } from './outcomes';
-import { fixes, type FixRow } from './schema';
-import { moveFixes, unchanged, type FixChange } from './states';
-
-const GONE = 'This page has moved or no longer exists. Run the audit again.';
-const NOT_SHOWN =
-  'The CMS accepted the change, but the public page does not show it. A cache may hold the old page.';
+import { afterVerifying, beforeWriting } from './outcomes';
+import { pageRun, type PageRun } from './page-run';
+import type { FixRow } from './schema';
 
 /**
- * Takes one page's due fixes as far as they can go: write, publish, verify. Each step is saved
- * before the next, so after a crash it carries on. Returns how long the CMS asked us to pause.
+ * Checks the page, and saves what undo will need before anything is written. Only fixes that an
+ * order covers at this moment go on.
+ */
+async function prepare(deps: Deps, run: PageRun, { cms, row }: Link, some: FixRow[]) {
+  const page = await fetchLivePage(deps, some[0]!.pageUrl);
+  const restoreValues = new Map<FixRow, string | null>();
+  for (const fix of some) {
+    const live = page && liveValues(page, fix);
+    const outcome = beforeWriting(fix, live, cms, deps.clock.now());
+    if (outcome) run.end(fix, outcome);
+    // After a first write, the CMS no longer holds the value to go back to.
+    else if (fix.startedIn === row.type) restoreValues.set(fix, fix.restoreValue);
+    else {
+      const audited = live?.find((value) => wasAudited(fix, value)) ?? null;
+      await run.attempt([fix], async () => restoreValues.set(fix, await cms.read(fix, audited)));
+    }
+  }
+  await run.inTransaction(async (tx) => {
+    const order = await coveringOrder(deps, tx, row.siteId);
+    for (const [fix, restoreValue] of restoreValues) {
+      if (order) await run.save(tx, fix, { startedIn: row.type, restoreValue, orderId: order.id });
+      else run.end(fix, { state: 'awaitingPayment' });
+    }
+  });
+}
+
+async function write(run: PageRun, cms: Cms) {
+  for (const fix of run.at('write')) {
+    const change =
+      fix.state === 'undoing'
+        ? ({ action: 'undo', value: fix.restoreValue } as const)
+        : ({ action: 'apply', value: fix.after } as const);
+    await run.attempt([fix], () => cms.write({ ...fix, ...change, id: `${fix.id}.${fix.round}` }));
+  }
+  await advance(run, run.at('write'), cms.publish ? 'publish' : 'verify');
+}
+
+async function advance(run: PageRun, some: FixRow[], step: FixRow['step']) {
+  if (some.length === 0) return;
+  await run.inTransaction(async (tx) => {
+    for (const fix of some) await run.save(tx, fix, { step, isWritten: true, attempts: 0 });
+  });
+}
+
+/**
+ * Takes one page's due fixes as far as they can go. Each step is saved before the next, so after a
+ * crash it carries on. Returns how long the CMS asked us to pause.
  */
 export async function fixPage(deps: Deps, scope: SiteScope, link: Link | undefined, due: FixRow[]) {
-  const { db, clock } = deps;
+  const run = pageRun(deps, scope, due);
   const { pageUrl } = due[0]!;
-  const active = new Set(due);
-  const outcomes = new Map<FixRow, FixChange>();
-  let pauseMs = 0;
 
-  function end(fix: FixRow, change: FixChange) {
-    active.delete(fix);
-    outcomes.set(fix, change);
-  }
-
-  /** Saves progress. False if a user has moved the fix meanwhile, which ends our part in it. */
-  async function save(fix: FixRow, progress: Partial<FixRow>) {
-    const saved = await db.tenant(scope, (tx) =>
-      tx.update(fixes).set(progress).where(unchanged(fix)).returning({ id: fixes.id }),
-    );
-    Object.assign(fix, progress);
-    if (saved.length === 0) active.delete(fix);
-    return saved.length > 0;
-  }
-
-  /** Runs work for some fixes. What the CMS or the page refuses is their outcome. */
-  async function attempt(some: FixRow[], work: () => Promise<unknown>) {
-    if (some.length === 0) return;
-    await work().catch((error: unknown) => {
-      if (!(error instanceof CmsError)) throw error;
-      pauseMs = Math.max(pauseMs, error.details.retryAfterMs ?? 0);
-      for (const fix of some) if (active.has(fix)) end(fix, afterError(fix, error, clock.now()));
-    });
-  }
-
-  const at = (step: FixRow['step']) => [...active].filter((fix) => fix.step === step);
-  const verified = (liveValue: string | null | undefined) =>
-    ({ state: 'fixed', liveValue, verifiedAt: clock.now() }) as const;
-
-  async function write({ cms }: Link, fix: FixRow) {
-    const isUndo = fix.state === 'undoing';
-    await cms.write({
-      ...fix,
-      id: `${fix.id}.${fix.round}`,
-      action: isUndo ? 'undo' : 'apply',
-      value: isUndo ? fix.restoreValue : fix.after,
-    });
-    await save(fix, { isWritten: true, step: cms.publish ? 'publish' : 'verify', attempts: 0 });
-  }
-
-  async function apply(link: Link, fix: FixRow, page: PageFacts, orderId: string) {
-    const live = liveValues(page, fix);
-    const [current] = live;
-    if (current === undefined) throw new CmsError('This image is no longer on the page.');
-    const isShown = showsFix(fix, live, link.cms.decoratesTitles);
-    if (isShown && fix.startedIn) return end(fix, { ...verified(current), isWritten: true });
-    if (isShown && live.length === 1) {
-      if (fix.after === fix.before) throw new CmsError('The page has exactly this value already.');
-      return end(fix, { ...verified(current), problem: 'The page showed this value already.' });
-    }
-    const audited = live.find((value) => wasAudited(fix, value));
-    if (audited === undefined) return end(fix, { state: 'needsConfirmation', liveValue: current });
-    if (fix.startedIn !== link.row.type || fix.orderId !== orderId) {
-      const isNoted = fix.startedIn === link.row.type;
-      const restoreValue = isNoted ? fix.restoreValue : await link.cms.read(fix, audited);
-      if (!(await save(fix, { startedIn: link.row.type, restoreValue, orderId }))) return;
-    }
-    await write(link, fix);
-  }
-
-  async function applyAll(link: Link, some: FixRow[]) {
-    const order = await db.tenant(scope, (tx) => coveringOrder(deps, tx, scope.siteId));
-    if (!order) return some.forEach((fix) => end(fix, { state: 'awaitingPayment' }));
-    const page = await fetchLivePage(deps, pageUrl);
-    if (!page) throw new CmsError(GONE);
-    for (const fix of some) await attempt([fix], () => apply(link, fix, page, order.id));
-  }
-
-  function verify({ cms }: Link, fix: FixRow, page: PageFacts | null) {
-    const live = page ? liveValues(page, fix) : [];
-    const isUndo = fix.state === 'undoing';
-    if (isUndo && showsUndo(fix, live)) return { state: 'undone', undoneAt: clock.now() } as const;
-    if (!page) return afterError(fix, new CmsError(GONE), clock.now());
-    if (!isUndo && showsFix(fix, live, cms.decoratesTitles)) {
-      return verified(fix.kind === 'altText' ? fix.after : live[0]);
-    }
-    if (!isUndo && fix.step === 'publish') return awaitOwner(fix, clock.now());
-    return afterError(fix, new CmsError(NOT_SHOWN, { retryAfterMs: 0 }), clock.now());
-  }
-
-  await attempt(due, async () => {
+  await run.attempt(due, async () => {
     if (!link) throw new CmsError('No CMS is connected to this site.');
-    const toApply = at('write').filter((fix) => fix.state !== 'undoing');
-    const toUndo = at('write').filter((fix) => fix.state === 'undoing');
-    await attempt(toApply, () => applyAll(link, toApply));
-    for (const fix of toUndo) await attempt([fix], () => write(link, fix));
+    const toApply = run.at('write').filter((fix) => fix.state !== 'undoing');
+    await run.attempt(toApply, () => prepare(deps, run, link, toApply));
+    await write(run, link.cms);
 
-    const toPublish = at('publish').filter((fix) => fix.mayPublish);
-    await attempt(toPublish, async () => {
+    const toPublish = run.at('publish').filter((fix) => fix.mayPublish);
+    await run.attempt(toPublish, async () => {
       await link.cms.publish?.(pageUrl);
-      for (const fix of toPublish) await save(fix, { step: 'verify', attempts: 0 });
+      await advance(run, toPublish, 'verify');
     });
 
-    const page = active.size > 0 ? await fetchLivePage(deps, pageUrl) : null;
-    for (const fix of active) end(fix, verify(link, fix, page));
-  });
-
-  await db.tenant(scope, async (tx) => {
-    const orderId = due.find((fix) => fix.orderId && outcomes.get(fix)?.state === 'fixed')?.orderId;
-    if (orderId) await reportProgress(deps, tx, orderId, { delivered: 1, isComplete: true });
-    for (const [fix, change] of outcomes) {
-      await moveFixes(deps, tx, scope.siteId, unchanged(fix), change);
+    if (run.active().length === 0) return;
+    const page = await fetchLivePage(deps, pageUrl);
+    for (const fix of run.active()) {
+      run.end(fix, afterVerifying(fix, page && liveValues(page, fix), link.cms, deps.clock.now()));
     }
   });
-  return pauseMs;
+  return run.finish();
 }

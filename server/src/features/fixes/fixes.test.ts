@@ -210,6 +210,11 @@ test('a value that the owner already put there is not billed as our work', async
   const orderId = await f.fix([title]);
   expect(await f.latest()).toMatchObject({ state: 'fixed', canUndo: false });
   expect((await order(orderId)).delivered).toBe(0);
+  await api('DELETE /sites/{siteId}', { params: f.params });
+  f = undefined;
+  await t.settle();
+  const { amountCents, refundedCents, refundingCents } = await order(orderId);
+  expect(refundedCents + refundingCents).toBe(amountCents);
 });
 
 test('a later audit reopens a fix that was lost', async () => {

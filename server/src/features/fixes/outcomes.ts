@@ -1,5 +1,5 @@
 import { DAY, later, MINUTE } from '../../platform/clock';
-import type { CmsError } from '../../providers/cms/cms';
+import { CmsError, type Cms } from '../../providers/cms/cms';
 import { wasAudited } from './live-page';
 import type { FixRow } from './schema';
 import type { FixChange } from './states';
@@ -7,10 +7,15 @@ import type { FixChange } from './states';
 /** Long enough in all for most page caches to expire. */
 const RETRY_DELAYS = [5000, 30_000, 2 * MINUTE, 10 * MINUTE, 30 * MINUTE];
 
+const GONE = 'This page has moved or no longer exists. Run the audit again.';
+const NOT_SHOWN =
+  'The CMS accepted the change, but the public page does not show it. A cache may hold the old page.';
+
+/** From `liveValues`. Where it may be null, that means that the page is gone. */
 type Live = (string | null)[];
 
 /** Whether every copy of the value on the page is the new one. */
-export function showsFix(fix: FixRow, live: Live, decoratesTitles = false) {
+function showsFix(fix: FixRow, live: Live, { decoratesTitles }: Cms) {
   const isDecorated = (value: string | null) =>
     decoratesTitles &&
     fix.kind === 'metaTitle' &&
@@ -21,11 +26,11 @@ export function showsFix(fix: FixRow, live: Live, decoratesTitles = false) {
   return live.every((value) => value === fix.after || isDecorated(value));
 }
 
-export const showsUndo = (fix: FixRow, live: Live) =>
+const showsUndo = (fix: FixRow, live: Live) =>
   live.some((value) => wasAudited(fix, value)) || !live.includes(fix.liveValue ?? fix.after);
 
 /** The owner may publish the page themselves at any time, so it is looked at ever less often. */
-export const awaitOwner = ({ attempts }: FixRow, now: Date): FixChange => ({
+const awaitOwner = ({ attempts }: FixRow, now: Date): FixChange => ({
   state: 'awaitingPublish',
   attempts: attempts + 1,
   dueAt: later(now, Math.min(5 * MINUTE * 2 ** attempts, DAY)),
@@ -59,4 +64,47 @@ export function afterError(fix: FixRow, error: CmsError, now: Date): FixChange {
   if (fix.state !== 'undoing') return { state: 'failed', problem: error.message };
   const state = fix.reopenedAt ? 'reopened' : fix.verifiedAt ? 'fixed' : 'failed';
   return { state, problem: `Undo did not finish. ${error.message}` };
+}
+
+const failed = (problem: string): FixChange => ({ state: 'failed', problem });
+
+function verified(fix: FixRow, live: Live, now: Date): FixChange {
+  return {
+    state: 'fixed',
+    verifiedAt: now,
+    liveValue: live.includes(fix.after) ? fix.after : live[0],
+  };
+}
+
+/** Why a fix should not be written after all, or null to go ahead. */
+export function beforeWriting(
+  fix: FixRow,
+  live: Live | null,
+  cms: Cms,
+  now: Date,
+): FixChange | null {
+  if (!live) return failed(GONE);
+  if (live.length === 0) return failed('This image is no longer on the page.');
+  if (showsFix(fix, live, cms)) {
+    // An earlier write got through, although its answer or our record of it did not.
+    if (fix.startedIn) return { ...verified(fix, live, now), isWritten: true };
+    if (live.length === 1) {
+      return fix.after === fix.before
+        ? failed('The page has exactly this value already. Write another one.')
+        : {
+            ...verified(fix, live, now),
+            problem: 'The page already showed this, so we changed nothing.',
+          };
+    }
+  }
+  const isAsAudited = live.some((value) => wasAudited(fix, value));
+  return isAsAudited ? null : { state: 'needsConfirmation', liveValue: live[0] };
+}
+
+export function afterVerifying(fix: FixRow, live: Live | null, cms: Cms, now: Date): FixChange {
+  if (fix.state === 'undoing') {
+    if (!live || showsUndo(fix, live)) return { state: 'undone', undoneAt: now };
+  } else if (!live) return failed(GONE);
+  else if (showsFix(fix, live, cms)) return verified(fix, live, now);
+  return afterError(fix, new CmsError(NOT_SHOWN, { retryAfterMs: 0 }), now);
 }

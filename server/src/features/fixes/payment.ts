@@ -9,14 +9,16 @@ import { priceOnSale } from '../orders/catalogue';
 import type { OrderEvent } from '../orders/events';
 import { refundOrder } from '../orders/refunds';
 import { orders } from '../orders/schema';
-import { createOrder, lockPaidOrder, reportProgress } from '../orders/selling';
+import { coveringOrder, createOrder, lockPaidOrder, reportProgress } from '../orders/selling';
 import { isOpen } from '../sites/issue-state';
 import { issues, sites } from '../sites/schema';
 import { lockSite } from '../sites/tally';
+import type { SiteScope } from './events';
 import { fixes } from './schema';
 import { launchFixes } from './states';
 
 const TIME_TO_PAY = 10 * MINUTE;
+const SITE_REMOVED = { reason: 'The site was removed before any fix was made' };
 
 /** A pending order for the site. Changing one's choice, or a double tap, does not make another. */
 export async function orderAutoFix(
@@ -49,7 +51,7 @@ export async function fulfil(deps: Deps, { workspaceId, orderId, product }: Orde
     if (!order) return;
     const { siteId } = order;
     if (!siteId || (await tx.$count(sites, eq(sites.id, siteId))) === 0) {
-      return refundOrder(deps, tx, orderId, { reason: 'The site was removed' });
+      return refundOrder(deps, tx, orderId, SITE_REMOVED);
     }
     await lockSite(tx, siteId);
     const isWaiting = and(eq(fixes.siteId, siteId), eq(fixes.state, 'awaitingPayment'));
@@ -64,3 +66,9 @@ export async function fulfil(deps: Deps, { workspaceId, orderId, product }: Orde
     }
   });
 }
+
+export const refundUnused = (deps: Deps, scope: SiteScope) =>
+  deps.db.tenant(scope, async (tx) => {
+    const order = await coveringOrder(deps, tx, scope.siteId);
+    if (order?.delivered === 0) await refundOrder(deps, tx, order.id, SITE_REMOVED);
+  });

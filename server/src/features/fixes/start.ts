@@ -8,12 +8,13 @@ import type { Actor } from '../../platform/actor';
 import { DAY, later } from '../../platform/clock';
 import { anyOf, excluded } from '../../platform/database/columns';
 import { coveringOrder } from '../orders/selling';
+import { setProposedValue } from '../sites/issue-state';
 import { lockSite } from '../sites/tally';
 import { recordActivity } from '../workspaces/activity';
 import { orderAutoFix } from './payment';
 import { survey, targetKey } from './preview';
 import { fixes, isUnsettled } from './schema';
-import { launchFixes, moveFixes } from './states';
+import { launchFixes, moveEach } from './states';
 
 interface Choice {
   items: { issueId: string; value: string }[];
@@ -37,68 +38,70 @@ const takeOver = {
   },
 };
 
-export async function startFixes(deps: Deps, actor: Actor, siteId: string, choice: Choice) {
-  const issueIds = choice.items.map((item) => item.issueId);
-  const { site, items } = await survey(deps, actor, siteId, { issueIds });
-  const byIssue = new Map(items.flatMap((item) => item.issueIds.map((id) => [id, item] as const)));
-  const now = deps.clock.now();
-
+/** The chosen values, each once. Throws, naming each, if any cannot be published. */
+function checkChoice(open: Awaited<ReturnType<typeof survey>>['items'], { items }: Choice) {
+  const byIssue = new Map(open.flatMap((item) => item.issueIds.map((id) => [id, item] as const)));
   const problems: FieldErrors = {};
-  const rows = new Map<string, typeof fixes.$inferInsert>();
-  for (const [index, { issueId, value }] of choice.items.entries()) {
+  const chosen = new Map<(typeof open)[number], string>();
+  for (const [index, { issueId, value }] of items.entries()) {
     // One that is missing is already being fixed, as after a double tap, or is no longer open.
     const item = byIssue.get(issueId);
     if (!item) continue;
-    const { obstacle, proposed: _, ...target } = item;
-    const problem = obstacle ?? valueProblem(target.kind, value);
+    const problem = item.obstacle ?? valueProblem(item.kind, value);
     if (problem) problems[`items.${index}.value`] = problem;
-    else {
-      rows.set(targetKey(target), {
-        ...target,
-        workspaceId: actor.workspaceId,
-        siteId,
-        targetKey: targetKey(target),
-        after: publishedValue(target.kind, value),
-        state: 'awaitingPayment',
-        step: 'write',
-        mayPublish: choice.publish,
-        createdBy: actor.userId,
-        createdAt: now,
-        roundStartedAt: now,
-      });
-    }
+    else chosen.set(item, publishedValue(item.kind, value));
   }
   const [firstProblem] = Object.values(problems);
   if (firstProblem) throw new AppError('invalid_input', firstProblem, problems);
-  if (rows.size === 0) throw new AppError('conflict', 'That is already fixed, or being fixed.');
+  if (chosen.size === 0) throw new AppError('conflict', 'That is already fixed, or being fixed.');
+  return [...chosen].map(([item, after]) => ({ ...item, after }));
+}
+
+/** What was chosen for a checkout and then left must not run with a later payment. */
+const isLeftOver = (actor: Actor, now: Date) =>
+  and(
+    eq(fixes.state, 'awaitingPayment'),
+    isNull(fixes.startedIn),
+    or(eq(fixes.createdBy, actor.userId), lt(fixes.createdAt, later(now, -DAY))),
+  );
+
+export async function startFixes(deps: Deps, actor: Actor, siteId: string, choice: Choice) {
+  const issueIds = choice.items.map((item) => item.issueId);
+  const { site, items } = await survey(deps, actor, siteId, { issueIds });
+  const chosen = checkChoice(items, choice);
+  const now = deps.clock.now();
+  const shared = {
+    workspaceId: actor.workspaceId,
+    siteId,
+    state: 'awaitingPayment',
+    step: 'write',
+    mayPublish: choice.publish,
+    createdBy: actor.userId,
+    createdAt: now,
+    roundStartedAt: now,
+  } as const;
 
   return deps.db.tenant(actor, async (tx) => {
     await lockSite(tx, siteId);
-    // What someone chose for a checkout that they then left is not part of their next choice.
-    const isLeftOver = and(
-      eq(fixes.siteId, siteId),
-      eq(fixes.state, 'awaitingPayment'),
-      isNull(fixes.startedIn),
-      or(eq(fixes.createdBy, actor.userId), lt(fixes.createdAt, later(now, -DAY))),
-    );
-    await tx.delete(fixes).where(isLeftOver);
+    await tx.delete(fixes).where(and(eq(fixes.siteId, siteId), isLeftOver(actor, now)));
     const saved = await tx
       .insert(fixes)
-      .values([...rows.values()])
+      .values(chosen.map((item) => ({ ...item, ...shared, targetKey: targetKey(item) })))
       .onConflictDoUpdate(takeOver)
-      .returning({ id: fixes.id });
-
-    const which = anyOf(
-      fixes.id,
-      saved.map(({ id }) => id),
-    );
-    const summary = `chose ${rows.size} ${rows.size === 1 ? 'fix' : 'fixes'} for ${site.label}`;
+      .returning();
+    for (const { issueIds, proposed, after } of chosen) {
+      if (after !== proposed) await setProposedValue(tx, issueIds, after);
+    }
+    const summary = `chose ${chosen.length} ${chosen.length === 1 ? 'fix' : 'fixes'} for ${site.label}`;
     await recordActivity(deps, tx, actor, { kind: 'fix', summary });
+
+    const savedIds = saved.map((fix) => fix.id);
+    const which = anyOf(fixes.id, savedIds);
     if (await coveringOrder(deps, tx, siteId)) {
       await launchFixes(deps, tx, siteId, which, { state: 'applying' });
       return { orderId: null };
     }
-    await moveFixes(deps, tx, siteId, which, { state: 'awaitingPayment' });
+    await moveEach(deps, tx, siteId, [{ which, change: { state: 'awaitingPayment' } }]);
     return { orderId: await orderAutoFix(deps, tx, actor, site, choice.platform) };
   });
 }

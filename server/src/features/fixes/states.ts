@@ -1,5 +1,5 @@
 import type { FixState } from '@local-seo/core/fixes';
-import type { IssueState } from '@local-seo/core/sites';
+import { issueStates, type IssueState } from '@local-seo/core/sites';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
@@ -11,7 +11,7 @@ import { runFixesJob } from './events';
 import { fixes, type FixRow } from './schema';
 
 /** While a fix is being undone, its issues stay as they are. */
-const issueStates: Record<FixState, IssueState | null> = {
+const issueStateOf: Record<FixState, IssueState | null> = {
   awaitingPayment: 'open',
   applying: 'fixing',
   awaitingPublish: 'fixing',
@@ -25,24 +25,24 @@ const issueStates: Record<FixState, IssueState | null> = {
 
 export type FixChange = Omit<PgUpdateSetSource<typeof fixes>, 'state'> & { state: FixState };
 
-/** The only way that a fix changes state. Its issues, the counts and the score follow at once. */
-export async function moveFixes(
-  { clock }: Deps,
-  tx: Tx,
-  siteId: string,
-  which: SQL | undefined,
-  change: FixChange,
-) {
+interface Move {
+  which: SQL | undefined;
+  change: FixChange;
+}
+
+/** Changes the state of fixes. Their issues, the site's counts and its score follow at once. */
+export async function moveEach({ clock }: Deps, tx: Tx, siteId: string, moves: Move[]) {
   await lockSite(tx, siteId);
-  const moved = await tx
-    .update(fixes)
-    .set({ dueAt: null, problem: null, ...change })
-    .where(and(eq(fixes.siteId, siteId), which))
-    .returning();
-  const issueState = issueStates[change.state];
-  if (moved.length > 0 && issueState) {
-    const issueIds = moved.flatMap((fix) => fix.issueIds);
-    await setIssueState(tx, siteId, issueIds, issueState, clock.now());
+  const moved: FixRow[] = [];
+  for (const { which, change } of moves) {
+    const update = tx.update(fixes).set({ dueAt: null, problem: null, ...change });
+    moved.push(...(await update.where(and(eq(fixes.siteId, siteId), which)).returning()));
+  }
+  for (const state of issueStates) {
+    const issueIds = moved.flatMap((fix) =>
+      issueStateOf[fix.state] === state ? fix.issueIds : [],
+    );
+    if (issueIds.length > 0) await setIssueState(tx, siteId, issueIds, state, clock.now());
   }
   return moved;
 }
@@ -57,7 +57,8 @@ export async function launchFixes(
 ) {
   const now = deps.clock.now();
   const fresh = { dueAt: now, roundStartedAt: now, attempts: 0, round: sql`round + 1` };
-  const moved = await moveFixes(deps, tx, siteId, which, { step: 'write', ...fresh, ...change });
+  const move = { which, change: { step: 'write' as const, ...fresh, ...change } };
+  const moved = await moveEach(deps, tx, siteId, [move]);
   const workspaceId = moved[0]?.workspaceId;
   if (workspaceId) await deps.queue.enqueue(tx, runFixesJob, { workspaceId, siteId });
   return moved;
