@@ -93,6 +93,16 @@ export async function startWordPress({ connector = true } = {}) {
     return JSON.parse(stdout);
   }
 
+  /** Uploads and activates a zip, as Plugins, Add New does. */
+  const installPlugin = (zip: string) =>
+    php(
+      `require_once ABSPATH . 'wp-admin/includes/class-wp-upgrader.php';
+       $upgrader = new Plugin_Upgrader(new Automatic_Upgrader_Skin());
+       $upgrader->install($input);
+       activate_plugin($upgrader->plugin_info());`,
+      zip,
+    );
+
   try {
     const database = ['--no-defaults', `--datadir=${dir}/db`, `--user=${userInfo().username}`];
     await Promise.all([
@@ -128,7 +138,7 @@ export async function startWordPress({ connector = true } = {}) {
       connector,
     );
     await serve('php', ['-S', `127.0.0.1:${port}`, '-t', root], { host: '127.0.0.1', port });
-    return { url, root, username: 'admin', password, php, close };
+    return { url, root, username: 'admin', password, php, installPlugin, close };
   } catch (error) {
     await close();
     throw error;

@@ -41,12 +41,13 @@ function pollInterval(counts: Counts = {}) {
 export function useFixes(siteId: string, filter: { issue?: string; state?: FixState } = {}) {
   return useInfiniteQuery({
     queryKey: [LIST, siteId, filter],
-    async queryFn({ pageParam: cursor }) {
+    async queryFn({ pageParam }) {
+      const cursor = pageParam ?? undefined;
       const page = await api(LIST, { params: { siteId }, query: { ...filter, cursor } });
       noticeProgress(siteId, page.counts);
       return page;
     },
-    initialPageParam: undefined as string | undefined,
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     staleTime: 0,
     refetchInterval: ({ state }) => pollInterval(state.data?.pages[0]?.counts),
