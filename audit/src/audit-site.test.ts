@@ -103,7 +103,9 @@ test('sitemap indexes are followed, gzipped or not, and images in them are no pa
     '/1.xml.gz': { body: gzipSync(sitemap('/a?x=1&amp;y=2').body.replace('</url>', image)) },
     '/2.txt': `${origin}/b\r\n`,
   });
-  expect(asked.slice(2).sort()).toEqual(['/1.xml.gz', '/2.txt', '/a?x=1&y=2', '/b', '/index.xml']);
+  expect(new Set(asked.slice(2))).toEqual(
+    new Set(['/1.xml.gz', '/2.txt', '/a?x=1&y=2', '/b', '/index.xml']),
+  );
 });
 
 test('other hosts are contacted only on request, and each address once', async () => {
@@ -113,7 +115,7 @@ test('other hosts are contacted only on request, and each address once', async (
   };
   const site = { a: parts, b: parts, routes: { '/out': redirect('https://other.example/', 302) } };
   const { asked } = await auditChanged(site);
-  expect(asked.sort()).toEqual([
+  expect(asked.toSorted((a, b) => a.localeCompare(b))).toEqual([
     '/',
     '/a',
     '/b',

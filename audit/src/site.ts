@@ -10,7 +10,7 @@ type Shared = 'title' | 'description' | 'fingerprint';
 const pageNumber = /\/page\/\d+\/?$|[?&]\w*(page|paged|pg|offset|start)=\d+$/i;
 
 const viewParameters =
-  /\?(&?(sort(_?by)?|order(by)?|dir|view|filter[\w.]*|ref|source|(php)?sess(ion)?_?id)=[^&]*)+$/i;
+  /(?=\?)([?&](sort(_?by)?|order(by)?|dir|view|filter[\w.]*|ref|source|(php)?sess(ion)?_?id)=[^&?]*)+$/i;
 
 /** What is left of an address without the parts that servers commonly ignore. */
 const looseAddress = (url: string) =>

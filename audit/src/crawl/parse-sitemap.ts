@@ -28,7 +28,7 @@ export function parseSitemap(text: string): Sitemap | null {
         path.push(local);
         content = '';
       },
-      ontext: (piece) => void (content += piece),
+      ontext: (piece) => (content += piece),
       onclosetag(_name, implied) {
         const element = `${path.at(-2)} ${path.pop()}`;
         const address = implied ? '' : content.trim();

@@ -116,6 +116,8 @@ export async function visit(target: Target, visitor: Visitor) {
     if (next) return redirect(target, next.href, frontier);
     judgeStatus(target, status);
     if (answer.body.length > 0) read(target, answer, visitor);
+    else if (kind === 'page' && status === 200 && mayBeHtml(headers))
+      settle(target, 'failed', 'The page is empty.');
   } catch (error) {
     if (!(error instanceof FetchError)) throw error;
     target.failure = error.reason;

@@ -182,54 +182,15 @@ describe('against parse5', () => {
     'html head body div p span ul li dd section h1 h1 h2 template noscript svg title script style textarea iframe button'.split(
       ' ',
     );
+  const others = `word| |\n|é’|&amp;|&copy|&#32;|<|< b|<br>|</br>|<div/>|<svg/>|<path/>|<?xml ?>|</>|
+    <!-- <h1>c</h1> -->|<!-->|<!--|-->|<!x>|<title>A &lt; é</title>|<b>bold</b>|<script>"<h1>"</script>|
+    <a href=one>one</a>|<A HREF = "../two?a=1&copy=2#f" href=no>two</A>|<a title='>' href='/é'>three</a>|
+    <img src=i.png>|<img alt=é&amp;/ src="j.png"/>|<image src=k.png alt>|<base href=/b/>|<base target=_top>|
+    ${canonical}|<meta content="D" name=description>|<table><tr><td><h1>cell<td>next</table>|
+    <svg><foreignObject><h1>drawn</h1><title>inner</title></foreignObject></svg>`;
   const piece = fc.constantFrom(
     ...unbalanced.flatMap((name) => [`<${name}>`, `</${name}>`, `</${name.toUpperCase()} >`]),
-    ...[
-      'word',
-      ' ',
-      '\n',
-      'é’',
-      '&amp;',
-      '&copy',
-      '&#32;',
-      '<',
-      '< b',
-      '<br>',
-      '</br>',
-      '<div/>',
-      '<svg/>',
-      '<path/>',
-      '<?xml ?>',
-      '</>',
-    ],
-    ...[
-      '<!-- <h1>c</h1> -->',
-      '<!-->',
-      '<!--',
-      '-->',
-      '<!x>',
-      '<title>A &lt; é</title>',
-      '<b>bold</b>',
-      '<script>"<h1>"</script>',
-    ],
-    ...[
-      '<a href=one>one</a>',
-      '<A HREF = "../two?a=1&copy=2#f" href=no>two</A>',
-      "<a title='>' href='/é'>three</a>",
-    ],
-    ...[
-      '<img src=i.png>',
-      '<img alt=é&amp;/ src="j.png"/>',
-      '<image src=k.png alt>',
-      '<base href=/b/>',
-      '<base target=_top>',
-    ],
-    ...[
-      canonical,
-      '<meta content="D" name=description>',
-      '<table><tr><td><h1>cell<td>next</table>',
-    ],
-    '<svg><foreignObject><h1>drawn</h1><title>inner</title></foreignObject></svg>',
+    ...others.split(/\|(?:\n {4})?/),
   );
 
   test('generated markup gives the same facts', () => {
@@ -237,7 +198,9 @@ describe('against parse5', () => {
       .array(piece, { maxLength: 25, size: 'max' })
       .map((pieces) => `<!doctype html>${pieces.join('')}`);
     fc.assert(
-      fc.property(markup, (html) => void expect(ours(html)).toEqual(oracle(html))),
+      fc.property(markup, (html) => {
+        expect(ours(html)).toEqual(oracle(html));
+      }),
       { seed: 7, numRuns: 3000 },
     );
   });

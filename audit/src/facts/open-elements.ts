@@ -10,8 +10,10 @@ export interface Element {
   onClose: (() => void) | undefined;
 }
 
-/** Chromium's own limit. It also bounds the cost of every search below. */
+/** Chromium's own limit. */
 const maxDepth = 512;
+/** Far above any real page. Past it, searches stay shallow, so odd markup cannot stall a crawl. */
+const searchSteps = 5_000_000;
 
 const isScope = (element: Element) =>
   element.foreign ? element.holdsHtml : scopes.has(element.name);
@@ -26,6 +28,7 @@ const endsItemSearch = (element: Element) =>
 /** The standard's stack of open elements: it knows which tags end which, and builds no tree. */
 export class OpenElements {
   private readonly stack: Element[] = [];
+  private stepsLeft = searchSteps;
 
   get current(): Element | undefined {
     return this.stack[this.stack.length - 1];
@@ -74,7 +77,11 @@ export class OpenElements {
 
   end(name: string) {
     if (this.current?.name === name) return this.closeFrom(this.stack.length - 1);
-    for (let index = this.stack.length - 1; this.stack[index]?.foreign; index--) {
+    for (
+      let index = this.stack.length - 1;
+      this.stack[index]?.foreign && this.stepsLeft-- > 0;
+      index--
+    ) {
       if (this.stack[index]?.name === name) return this.closeFrom(index);
     }
     if (formatting.has(name)) return this.endFormatting(name);
@@ -93,8 +100,8 @@ export class OpenElements {
   private endFormatting(name: string) {
     const index = this.find(name, isScope);
     if (index < 0) return;
-    const block = this.stack.findLastIndex(isStructural);
-    this.closeFrom(Math.max(index, block + 1));
+    const block = index + 1 + this.stack.slice(index + 1).findLastIndex(isStructural);
+    this.closeFrom(block > index ? block + 1 : index);
     if (block > index) this.stack.splice(index, 1)[0]?.onClose?.();
   }
 
@@ -102,7 +109,7 @@ export class OpenElements {
     for (let index = this.stack.length - 1; index >= 0; index--) {
       const element = this.stack[index];
       if (element?.name === name && !element.foreign) return index;
-      if (!element || stopsAt(element)) break;
+      if (!element || stopsAt(element) || this.stepsLeft-- < 0) break;
     }
     return -1;
   }

@@ -64,7 +64,10 @@ export class Scanner {
       else if (mark[0] === '<!') depth ||= 1;
       else if (mark[0][1] !== '/') depth &&= 2;
       else if (depth === 2) depth = 1;
-      else return void (this.at = mark.index);
+      else {
+        this.at = mark.index;
+        return;
+      }
     }
   }
 

@@ -7,6 +7,7 @@ const asideRoles = /^(navigation|banner|contentinfo|complementary|dialog|alertdi
 const asideNames =
   /(?:^|\s)(?:(?:site-|main-|page-)?(?:nav|navbar|menu|footer|sidebar)|nav(?:header|footer)|breadcrumbs?|comments(?:-area)?|(?:cookie|consent|gdpr)[-_]?(?:banner|notice|bar|consent|popup|law)[\w-]*)(?:\s|$)/i;
 const hiddenStyle = /display\s*:\s*none|visibility\s*:\s*hidden/i;
+const maxNesting = 16;
 const maxCapture = 2_000;
 
 interface Capture {
@@ -47,8 +48,16 @@ export class TextReader {
     // Most of a page's pieces are the white space between its blocks.
     if (this.pending !== '' || text.trim() !== '') this.pending += text;
     if (this.inLink) this.pendingInLinks += text.length;
-    for (const capture of this.captures) {
-      if (capture.text.length < maxCapture) capture.text += text;
+    // Innermost first: once one is full, so are those around it.
+    for (let index = this.captures.length - 1; index >= 0; index--) {
+      const capture = this.captures[index];
+      if (
+        !capture ||
+        capture.text.length >= maxCapture ||
+        this.captures.length - index > maxNesting
+      )
+        break;
+      capture.text += text;
     }
   }
 
@@ -67,10 +76,10 @@ export class TextReader {
 
   /** Notes where an element puts its text, and returns what undoes that. */
   enter({ name, attributes }: Tag): (() => void) | undefined {
-    if (name === 'br') return void this.add(' ');
+    if (name === 'br') this.add(' ');
     if (unrendered.has(name)) {
       this.muted++;
-      return () => void this.muted--;
+      return () => this.muted--;
     }
     if (name === 'html' || name === 'body') return undefined;
     const style = attributes.get('style');
@@ -81,7 +90,7 @@ export class TextReader {
     if (!isBlock && !hides) {
       if (!ariaHidden) return undefined;
       this.place = { ...outer, ariaHidden };
-      return () => void (this.place = outer);
+      return () => (this.place = outer);
     }
 
     const role = attributes.get('role');

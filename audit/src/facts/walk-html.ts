@@ -67,7 +67,7 @@ export function walkHtml(markup: Markup, reader: HtmlReader) {
     if (name === 'template' && !foreign) {
       onClose?.();
       templates++;
-      onClose = () => void templates--;
+      onClose = () => templates--;
     }
     elements.push({ name, foreign, holdsHtml: foreign && holdsHtml.has(name), onClose });
   }

@@ -5,7 +5,7 @@ import { FetchError } from './fetch-error';
 
 export const defaultUserAgent = 'LocalSeoBot/1.0 (website audit for the site owner)';
 
-export const fetchLimits = { timeoutMs: 20_000, maxBytes: 5 * 1024 * 1024, maxRedirects: 10 };
+const fetchLimits = { timeoutMs: 20_000, maxBytes: 5 * 1024 * 1024, maxRedirects: 10 };
 
 export interface FetchOptions {
   dispatcher: Dispatcher;

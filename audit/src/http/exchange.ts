@@ -58,7 +58,8 @@ export function exchange(url: URL, request: Exchange): Promise<Answer> {
       clearTimeout(timer);
       signal?.removeEventListener('abort', onAbort);
       if (error) reject(error);
-      else resolve({ ...answer, body: Buffer.concat(chunks) });
+      else
+        resolve({ ...answer, body: (chunks.length === 1 && chunks[0]) || Buffer.concat(chunks) });
       running?.abort(new Error('The rest of the answer is not needed.'));
     }
     const onAbort = () => settle(signal?.reason);

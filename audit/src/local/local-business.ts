@@ -37,6 +37,8 @@ const notLocal =
 
 export const isLocalType = (type: string) => localType.test(type) && !notLocal.test(type);
 
+const maxNodes = 20_000;
+
 const isLocal = (node: DataNode) => typesOf(node).some(isLocalType);
 
 function addressOf(value: unknown): string | null {
@@ -49,12 +51,13 @@ function addressOf(value: unknown): string | null {
 
 export function markedBusinesses(data: DataBlock[]): MarkedBusiness[] {
   const values = data.map(({ value }) => value);
-  const nodes = allNodes(values);
+  const nodes = allNodes(values).slice(0, maxNodes);
   if (!nodes.some(isLocal)) return [];
   // Nodes with one @id are one thing, which plugins often describe in pieces.
   const byId = new Map<unknown, DataNode>();
   for (const node of nodes) {
-    if (node['@id']) byId.set(node['@id'], { ...byId.get(node['@id']), ...node });
+    if (node['@id'])
+      byId.set(node['@id'], Object.assign(byId.get(node['@id']) ?? Object.create(null), node));
   }
   const whole = (node: DataNode) => byId.get(node['@id']) ?? node;
   const inOwnRight = new Set(topNodes(values));
