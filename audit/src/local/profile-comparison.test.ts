@@ -52,6 +52,12 @@ test.each([
     [['address-mismatch', '/', '9 Oak St, Alder Falls']],
   ],
   ['a branch that is not linked', right + marked('503-555-0199', '9 Oak St'), []],
+  ['a district added', '<p>214 Millrace Ave, Old Town, Alder Falls, OR 97301</p>', []],
+  [
+    'another postal code',
+    '<p>214 Millrace Ave, Alder Falls 97399</p>',
+    [['address-mismatch', '/', '214 Millrace Ave, Alder Falls 97399']],
+  ],
   ['a licence number', '<p>Licence 5035550199</p>', []],
   ['no details at all', '', []],
 ])('%s', async (_name, body, expected) => {

@@ -1,6 +1,8 @@
 import { sameAddress } from '@local-seo/core/business-details/address';
+import { postalCodePattern } from '@local-seo/core/business-details/address-words';
 import { findAddress } from '@local-seo/core/business-details/find-address';
 import { phoneKey, phonesIn } from '@local-seo/core/business-details/phone';
+import type { PostalAddress } from '@local-seo/core/profile';
 import type { Business } from '../audit-result';
 import type { Page } from '../crawl/page';
 import type { Site } from '../site';
@@ -8,6 +10,20 @@ import { dialsOn, markedOn, passagesOn, type Sighting } from './sightings';
 
 /** Addresses in running text are recognised only where the house number comes first. */
 const numberFirst = /^(US|CA|GB|IE|AU|NZ)$/;
+
+/**
+ * Running text does not say where an address ends, and people add a district or a landmark. So the
+ * street decides, unless the postal code is another.
+ */
+function isSamePlace(address: PostalAddress, written: string, country: string | null): boolean {
+  if (sameAddress(address, written, country)) return true;
+  const end = [...written.matchAll(/[,.] /g)].find(({ index }) =>
+    sameAddress(address, written.slice(0, index), country),
+  )?.index;
+  if (end === undefined) return false;
+  const [code] = new RegExp(postalCodePattern(country), 'i').exec(written.slice(end)) ?? [];
+  return !code || sameAddress(address, `${written.slice(0, end)}, ${code}`, country);
+}
 
 const lastDigits = (phone: string) => phone.replace(/\D/g, '').slice(-6);
 
@@ -127,7 +143,7 @@ export class ProfileComparison {
   private isAt({ address, country, serviceAreaOnly }: Business, written: string | null): boolean {
     if (!address || !written || serviceAreaOnly) return false;
     const number = /\d+/.exec(address.lines.join())?.[0] ?? '';
-    return written.includes(number) && sameAddress(address, written, country);
+    return written.includes(number) && isSamePlace(address, written, country);
   }
 
   private voiceNumbersIn(text: string): string[] {
@@ -147,7 +163,9 @@ export class ProfileComparison {
     if (!address || serviceAreaOnly) return [];
     const number = new RegExp(`\\b${this.houseNumber}(?!\\d)`);
     return passagesOn(this.site).filter(
-      ({ thing }) => number.test(thing) && findAddress(thing, address, country)?.same,
+      ({ thing }) =>
+        number.test(thing) &&
+        this.isAt(this.business, findAddress(thing, address, country)?.value ?? null),
     );
   }
 }
