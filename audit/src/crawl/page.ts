@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { withoutTracking } from '@local-seo/core/audit-address';
-import { isTemplateBlank, type PageFacts } from '../facts/page-facts';
+import { isTemplateBlank, type PageFacts, type TextBlock } from '../facts/page-facts';
 import { type DataBlock, textIn, topNodes, typesOf } from '../facts/structured-data';
 import type { ResponseHeaders } from '../http/exchange';
 import { type Contact, contactOf } from '../local/contact';
@@ -63,18 +63,33 @@ function siteNameOf({ meta, data }: Reading): string | null {
   return meta.get('og:site_name') || (site ? textIn(site, 'name') : null);
 }
 
+/** A blog's lists repeat each post's title, as a link, and its opening. Those are the post's words. */
+function withoutTeasers(blocks: TextBlock[]): TextBlock[] {
+  let inTeaser = false;
+  return blocks.filter(({ element, mostlyLinks }) => {
+    if (/^h\d$/.test(element)) inTeaser = mostlyLinks && element !== 'h1';
+    return !inTeaser;
+  });
+}
+
 function textsOf(reading: Reading) {
   const own = reading.blocks.filter((block) => !block.aside && !block.hidden);
   const text = own.map((block) => block.text).join('\n');
   const pictures = reading.images.map((image) => image.url?.slice(image.url.lastIndexOf('/')));
-  const prose = own.filter(
+  const unborrowed = withoutTeasers(own);
+  const prose = unborrowed.filter(
     ({ text, element, mostlyLinks }) =>
       !mostlyLinks && text.length >= kept.minParagraphLength && proseElements.test(element),
   );
   const paragraphs = prose.filter((block) => block.element === 'p');
+  const linked = new Set(
+    reading.blocks.flatMap((block) =>
+      block.mostlyLinks && block.element[0] === 'h' ? block.text : [],
+    ),
+  );
   // Many themes put a page's h1 in a banner, so only lesser headings must be in the content.
   const headings = reading.headings.filter(
-    ({ text, level, aside }) => text && (level === 1 || !aside),
+    ({ text, level, aside }) => text && (level === 1 || !(aside || linked.has(text))),
   );
   const home = new URL('/', reading.url).href;
   const logo = reading.images.find(

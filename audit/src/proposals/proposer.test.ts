@@ -61,6 +61,19 @@ test('a description is whole sentences of the page’s own text', async () => {
   expect(await proposed('description-missing', { a, b: { body: shared } })).toEqual([own]);
 });
 
+test('a post keeps its opening although a list of posts repeats it', async () => {
+  const text = 'Frozen pipes burst when they thaw, so shut the stop valve first.';
+  const home = {
+    description: null,
+    text: null,
+    body: `<h2><a href=/a>Frozen pipes</a></h2><p>${text}</p>`,
+  };
+  expect(await proposed('description-missing', { home, a: { description: null, text } })).toEqual([
+    null,
+    text,
+  ]);
+});
+
 test('a description without spaces still fits', async () => {
   const [description] = await proposed('description-missing', {
     a: { description: null, text: '水道の修理を承ります'.repeat(20) },
