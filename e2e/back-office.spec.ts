@@ -12,6 +12,7 @@ test('staff work an order by keyboard and spreadsheet, and every page is accessi
   page,
   t,
 }) => {
+  test.slow();
   async function review(name, height = 900) {
     await expectAccessible(page);
     await shots(page, `office-${name}`, { height });

@@ -276,11 +276,6 @@ button:hover,
   background: none;
   color: var(--accent);
 }
-summary {
-  padding: 14px 0;
-  font-weight: 600;
-  cursor: pointer;
-}
 
 .table {
   position: relative;
@@ -345,6 +340,10 @@ tbody tr:focus-within {
   }
 }
 @media (max-width: 767px) {
+  table:has(th:nth-child(3)) {
+    width: max-content;
+    min-width: 100%;
+  }
   header form span,
   footer {
     display: none;
@@ -356,8 +355,24 @@ tbody tr:focus-within {
 .whole {
   white-space: nowrap;
 }
+header form.row {
+  align-items: center;
+}
 .fields {
-  align-items: end;
+  align-items: start;
+}
+.fields > label:has(textarea) {
+  flex-basis: 100%;
+}
+.wide > label {
+  flex-basis: 200px;
+}
+::placeholder {
+  color: var(--muted);
+}
+:is(th, td):has(> .tick) {
+  width: 64px;
+  padding-block: 0;
 }
 .stack > label {
   flex: none;

@@ -63,7 +63,7 @@ const guardedRoutes = (method) =>
     .routes.filter(
       (route) => route.method === method && /^\/backoffice(?!\/(assets|sign-in))/.test(route.path),
     )
-    .map(({ path }) => t.url + path.replace(/:\w+\??/g, crypto.randomUUID()));
+    .map(({ path }) => t.url + path.replace(/:[^/]+/g, crypto.randomUUID()));
 
 describe('access', () => {
   test('a customer’s session opens no page and sends no form', async () => {
@@ -154,6 +154,20 @@ test('a refund form that is sent twice refunds once; a refused one keeps what wa
   expect((await admin.get('/refunds')).text).toContain('$149.00');
 });
 
+test('a refund that Square refuses is flagged, and can be given up', async () => {
+  const order = await paidOrder();
+  t.square.behave({ refundOutcome: 'REJECTED' });
+  await admin.post(`${order.path}/refund`, { kept: '29800', reason: 'Goodwill', amount: '10' });
+  await t.settle();
+  t.square.behave();
+  expect((await admin.get('/orders')).text).toContain('Square refused a refund');
+  const [, path] = /action="\/backoffice(\/refunds\/[^"]+)"/.exec(
+    (await admin.get('/refunds')).text,
+  );
+  await admin.post(path, { choice: 'drop' });
+  expect(await order.read()).toMatchObject({ refundedCents: 0, refundingCents: 0 });
+});
+
 test('an import is previewed, and applied whole or not at all', async () => {
   const order = await paidOrder();
   async function upload(...rows) {
@@ -180,6 +194,11 @@ test('an import is previewed, and applied whole or not at all', async () => {
     summary: 'Updated 2 lines from a file',
     detail: expect.stringContaining('State: “Planned” to “Cancelled”'),
   });
+  expect((await admin.get(`/audit/${(await lastChange()).id}`)).text).toContain(
+    '-2 Note to customer',
+  );
+  expect((await admin.get('/audit')).text).toContain('Updated 2 lines from a file');
+  expect((await admin.get(`/orders?q=Order+${order.number}`)).text).toContain('Refund due');
 });
 
 test('prices and Buy switches reach the catalogue', async () => {

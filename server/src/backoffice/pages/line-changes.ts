@@ -7,22 +7,19 @@ interface CellChange {
   after: string;
 }
 
-const CHANGES_NAMED = 20;
-
 export const countLines = (count: number) =>
   `${count.toLocaleString('en')} ${count === 1 ? 'line' : 'lines'}`;
 
-/** For the audit trail: how many lines changed, and the first changes in full. */
+/** For the audit trail: how many lines changed, and each value before and after. */
 export function describeChanges(changes: CellChange[]) {
-  const value = (text: string) => (text ? `“${shorten(text)}”` : 'empty');
-  const named = changes
-    .slice(0, CHANGES_NAMED)
-    .map(
-      ({ label, field, before, after }) => `${label} ${field}: ${value(before)} to ${value(after)}`,
-    );
-  if (changes.length > CHANGES_NAMED) named.push(`and ${changes.length - CHANGES_NAMED} more`);
+  const value = (text: string) => (text ? `“${shorten(text, 300)}”` : 'empty');
   return {
     summary: `Updated ${countLines(new Set(changes.map(({ label }) => label)).size)}`,
-    detail: named.join('\n'),
+    detail: changes
+      .map(
+        ({ label, field, before, after }) =>
+          `${label} ${field}: ${value(before)} to ${value(after)}`,
+      )
+      .join('\n'),
   };
 }

@@ -44,17 +44,19 @@ const linePage: Page = async (visit) => {
               {hints[product]}
             </p>
             <Form action={`/orders/${order.id}/lines/${id}${searchOf(visit)}`} stacked>
-              {columns
-                .filter(({ editable }) => editable)
-                .map(({ key, label, choices, input }) => (
-                  <Field
-                    name={key}
-                    label={label}
-                    value={cells[key]}
-                    type={input && inputTypes[input]}
-                    choices={choices && plainChoices(choices)}
-                  />
-                ))}
+              <div class="row fields wide">
+                {columns
+                  .filter(({ editable }) => editable)
+                  .map(({ key, label, choices, input }) => (
+                    <Field
+                      name={key}
+                      label={label}
+                      value={cells[key]}
+                      type={input && inputTypes[input]}
+                      choices={choices && plainChoices(choices)}
+                    />
+                  ))}
+              </div>
               <button class="primary">Save</button>
             </Form>
           </Card>

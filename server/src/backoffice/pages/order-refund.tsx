@@ -1,6 +1,6 @@
 /** @jsxImportSource hono/jsx */
 import { AppError, found } from '@local-seo/core/errors';
-import { formatMoney, moneyInput, parseMoney } from '@local-seo/core/money';
+import { formatMoney, parseMoney } from '@local-seo/core/money';
 import { isPaidFor, keptCents, undeliveredCents } from '@local-seo/core/orders';
 import { z } from 'zod';
 
@@ -32,12 +32,7 @@ export function RefundCard({ order }: { order: OrderRow }) {
       <Form action={`/orders/${order.id}/refund`} stacked>
         <input type="hidden" name="kept" value={kept} />
         <Field name="reason" label="Reason, which the customer sees" required />
-        <Field
-          name="amount"
-          label={`Amount, in ${currency}`}
-          inputmode="decimal"
-          placeholder={moneyInput(undelivered || kept, currency)}
-        />
+        <Field name="amount" label={`Amount, in ${currency}`} inputmode="decimal" />
         <div class="row">
           <button class="danger" name="extent" value="part">
             Refund this amount

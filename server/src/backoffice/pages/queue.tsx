@@ -2,10 +2,10 @@
 import { dayOf } from '@local-seo/core/days';
 import { formatMoney } from '@local-seo/core/money';
 import { orderStateNames, orderStates, products, productWords } from '@local-seo/core/orders';
-import { and, desc, eq, ilike, inArray, isNull, lt, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, ilike, isNull, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { orders } from '../../features/orders/schema';
+import { orders, refunds } from '../../features/orders/schema';
 import { workspaces } from '../../features/workspaces/schema';
 import { staffEmails } from '../access';
 import { orderNotes, orderPlans } from '../schema';
@@ -13,7 +13,7 @@ import { Field, Filters, plainChoices } from '../ui/form';
 import { Layout } from '../ui/layout';
 import { containing, offsetOf, PAGE_SIZE, Paging } from '../ui/paging';
 import { Badge, Card, OrderBadge, OrderLink, Table } from '../ui/parts';
-import { show, type Office, type Page } from '../visit';
+import { BASE, show, type Office, type Page } from '../visit';
 
 const USUAL_DAYS = 30;
 
@@ -21,12 +21,12 @@ const USUAL_DAYS = 30;
 export const dueOn = sql<string | null>`coalesce(${orderPlans.dueOn},
   (${orders.paidAt} at time zone 'utc')::date + ${USUAL_DAYS}::int)::text`;
 
-/** Auto-fix needs no staff. */
-const needsWork = and(
-  inArray(orders.state, ['paid', 'inProgress']),
-  ne(orders.product, 'autoFix'),
-  sql`${orders.refundedCents} + ${orders.refundingCents} < ${orders.amountCents}`,
-)!;
+const kept = sql`${orders.amountCents} - ${orders.refundedCents} - ${orders.refundingCents}`;
+
+/** Auto-fix needs no staff. A complete order stays until what was never delivered is refunded. */
+const needsWork = sql<boolean>`(${orders.product} <> 'autoFix' and case
+  when ${orders.state} in ('paid', 'inProgress') then ${kept} > 0
+  else ${orders.state} = 'complete' and ${kept} > ${orders.delivered} * ${orders.unitCents} end)`;
 
 const filterSchema = z.object({
   q: z.string().catch(''),
@@ -72,7 +72,7 @@ const queuePage: Page = async (visit) => {
       customer: workspaces.name,
       assignee: orderPlans.assignee,
       due: dueOn,
-      isOpen: sql<boolean>`${needsWork}`,
+      isOpen: needsWork,
       notes: deps.db.system.$count(orderNotes, eq(orderNotes.orderId, orders.id)),
       total: sql`count(*) over ()`.mapWith(Number),
     })
@@ -88,9 +88,16 @@ const queuePage: Page = async (visit) => {
     nobody: 'Nobody',
     ...plainChoices(await staffEmails(deps, deps.db.system)),
   };
+  const refused = await deps.db.system.$count(refunds, eq(refunds.state, 'failed'));
 
   return (
     <Layout title="Queue">
+      {refused > 0 && (
+        <p class="notice negative">
+          Square refused {refused === 1 ? 'a refund' : `${refused} refunds`}.{' '}
+          <a href={`${BASE}/refunds`}>See what is owed</a>
+        </p>
+      )}
       <Card>
         <Filters path="/orders">
           <Field name="q" label="Order, customer or payment" type="search" value={filter.q} />
@@ -109,7 +116,15 @@ const queuePage: Page = async (visit) => {
             ['Order', ({ order }) => <OrderLink order={order} />],
             ['Product', ({ order }) => productWords[order.product].name],
             ['For', ({ order, customer }) => [order.scope, <p class="muted">{customer}</p>]],
-            ['State', ({ order }) => <OrderBadge state={order.state} />],
+            [
+              'State',
+              ({ order, isOpen }) =>
+                isOpen && order.state === 'complete' ? (
+                  <Badge tone="warning">Refund due</Badge>
+                ) : (
+                  <OrderBadge state={order.state} />
+                ),
+            ],
             ['Delivered', ({ order }) => `${order.delivered} of ${order.quantity}`],
             ['Amount', ({ order }) => formatMoney(order.amountCents, order.currency)],
             ['Assignee', ({ assignee }) => assignee],

@@ -93,6 +93,8 @@ export async function resolveFailedRefund(deps: Deps, tx: Tx, refundId: string, 
   const refund = found(dropped, 'failed refund');
   // Square would answer the old idempotency key with the old refusal.
   if (retry) await oweRefund(deps, tx, refund.paymentRef, refund.amountCents);
-  if (order) await applyRefunds(deps, tx, order);
+  if (!order) return refund;
+  if (!retry) await addHistory(deps, tx, order, 'A refund that Square refused was withdrawn');
+  await applyRefunds(deps, tx, order);
   return refund;
 }
