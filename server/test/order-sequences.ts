@@ -60,9 +60,19 @@ async function openSequence({ t, actor, host }, seed) {
     .values({ id: siteId, workspaceId, url, label: `site-${seed}`, createdAt: now, ...settings });
   await db.insert(pages).values({ id: pageId, workspaceId, siteId, url, crawlId });
   await db.insert(issues).values({
-    ...{ id: issueId, workspaceId, siteId, pageId, pageUrl: url, foundAt: now },
-    ...{ type: 'metaTitle', rule: 'title-short', weight: 4, currentValue: 'Old' },
-    ...{ state: 'open', change: 'new', changedIn: crawlId },
+    id: issueId,
+    workspaceId,
+    siteId,
+    pageId,
+    pageUrl: url,
+    foundAt: now,
+    type: 'metaTitle',
+    rule: 'title-short',
+    weight: 4,
+    currentValue: 'Old',
+    state: 'open',
+    change: 'new',
+    changedIn: crawlId,
   });
   await connect(deps, actor, siteId, {
     type: 'other',
@@ -202,7 +212,7 @@ async function runWave(world, seeds) {
   return verdicts;
 }
 
-export async function runSequences({ count, waveSize, template = undefined }) {
+export async function runSequences({ count, waveSize, template }) {
   const seeds = Array.from({ length: count }, (_, index) => index + 1);
   let t;
   const host = await startSites(

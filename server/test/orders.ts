@@ -1,7 +1,7 @@
 import type { Api } from './client';
 import type { TestServer } from './server';
 
-export async function paymentPage(api: Api, orderId: string): Promise<string> {
+async function paymentPage(api: Api, orderId: string): Promise<string> {
   const input = { params: { orderId }, body: { platform: 'web' } };
   return (await api('POST /orders/{orderId}/pay', input)).url;
 }

@@ -115,7 +115,7 @@ export const act = (page: Page, change: Change) => (http: Http) =>
       await tx.insert(auditTrail).values({ ...entry, email: staff.email, at: deps.clock.now() });
       return done;
     });
-    const notice = [...summary].slice(0, 200).join('');
+    const notice = Array.from(summary).slice(0, 200).join('');
     setCookie(http, 'staff_notice', notice, { ...cookieOptions(deps), maxAge: 60 });
     return http.redirect(BASE + next, 303);
   });

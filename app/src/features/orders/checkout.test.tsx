@@ -6,30 +6,29 @@ import { Platform } from 'react-native';
 import { idOf, renderApp, sampleMe } from '../../../test/render-app';
 
 const pending = {
-  ...{
-    id: idOf(70),
-    number: 1001,
-    product: 'citations',
-    state: 'pending',
-    scope: 'Branch 1',
-    siteId: null,
-  },
-  ...{ quantity: 10, delivered: 0, unitCents: 200, amountCents: 2000, currency: 'USD' },
-  ...{
-    refundedCents: 0,
-    refundingCents: 0,
-    paidAt: null,
-    coversUntil: null,
-    paymentRef: null,
-    receiptUrl: null,
-  },
-  ...{ createdAt: '2027-03-17T09:00:00.000Z', expiresAt: '2027-03-17T09:30:00.000Z' },
-  ...{
-    lines: [{ description: 'Branch 1', quantity: 10 }],
-    isPayable: true,
-    attempt: null,
-    history: [],
-  },
+  id: idOf(70),
+  number: 1001,
+  product: 'citations',
+  state: 'pending',
+  scope: 'Branch 1',
+  siteId: null,
+  quantity: 10,
+  delivered: 0,
+  unitCents: 200,
+  amountCents: 2000,
+  currency: 'USD',
+  refundedCents: 0,
+  refundingCents: 0,
+  paidAt: null,
+  coversUntil: null,
+  paymentRef: null,
+  receiptUrl: null,
+  createdAt: '2027-03-17T09:00:00.000Z',
+  expiresAt: '2027-03-17T09:30:00.000Z',
+  lines: [{ description: 'Branch 1', quantity: 10 }],
+  isPayable: true,
+  attempt: null,
+  history: [],
 };
 const path = `/checkout/${pending.id}`;
 

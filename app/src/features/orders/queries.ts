@@ -14,14 +14,11 @@ export const buyPlatform = platform;
 export const useOffer = (product: Product) =>
   useQuery(api.query('GET /catalogue', { query: { platform } })).data?.[product];
 
-export const orderQuery = (orderId: string) =>
-  api.query('GET /orders/{orderId}', { params: { orderId } });
-
 const isSettling = (order?: Order) => order?.state === 'pending' || !!order?.refundingCents;
 
 export const useOrder = (orderId: string) =>
   useQuery({
-    ...orderQuery(orderId),
+    ...api.query('GET /orders/{orderId}', { params: { orderId } }),
     staleTime: 0,
     refetchInterval: ({ state }) => (isSettling(state.data) ? 3000 : 30_000),
   });

@@ -125,7 +125,7 @@ const save: Change = async (visit, tx, form) => {
   return {
     summary: `${before ? 'Changed' : 'Added'} the directory ${after.name}`,
     detail: before ? `${words(after)}\nWas ${words(before)}` : words(after),
-    next: `/directories?${new URLSearchParams({ q: after.domain })}`,
+    next: `/directories?q=${encodeURIComponent(after.domain)}`,
   };
 };
 

@@ -18,7 +18,7 @@ export function Paging({ visit, path, total }: { visit: Visit; path: string; tot
     const page = String(offset / PAGE_SIZE + 1 + step);
     const query = new URLSearchParams({ ...visit.http.req.query(), page });
     return (
-      <a class="button" href={`${BASE}${path}?${query}`}>
+      <a class="button" href={`${BASE}${path}?${query.toString()}`}>
         {label}
       </a>
     );

@@ -29,7 +29,7 @@ export const Card = ({
 export const Facts = ({ facts }: { facts: Record<string, Child> }) => (
   <dl>
     {Object.entries(facts)
-      .filter(([, value]) => value)
+      .filter(([, value]) => Boolean(value))
       .map(([name, value]) => (
         <>
           <dt>{name}</dt>

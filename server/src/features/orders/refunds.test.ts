@@ -109,7 +109,7 @@ test('auto-fix covers a site once, for 30 days, and is refunded if nothing was f
   await Promise.all(opened.map(({ link }) => t.square.charge(link)));
   await t.settle();
   const states = async () =>
-    (await Promise.all(pair.map(({ read }) => read()))).map(({ state }) => state).sort();
+    (await Promise.all(pair.map(({ read }) => read()))).map(({ state }) => String(state)).sort();
   expect(await states()).toEqual(['inProgress', 'refunded']);
   await expect(newOrder(input)).rejects.toThrow('already covers');
 

@@ -88,7 +88,7 @@ export const orderId = () =>
     .references(() => orders.id, { onDelete: 'cascade' });
 
 /** The policy of a table whose rows are seen by those who see their order. */
-export const orderPolicy = () => rowPolicy(sql`order_id in (select id from orders)`);
+const orderPolicy = () => rowPolicy(sql`order_id in (select id from orders)`);
 
 export const orderHistory = pgTable(
   'order_history',
@@ -147,7 +147,7 @@ export const payments = pgTable(
 );
 
 /** `owed` is not yet sent. `failed` is still owed, and waits for staff to retry or drop it. */
-export const refundStates = ['owed', 'pending', 'completed', 'failed', 'dropped'] as const;
+const refundStates = ['owed', 'pending', 'completed', 'failed', 'dropped'] as const;
 
 export const refunds = pgTable(
   'refunds',

@@ -62,7 +62,15 @@ export async function createOrder(deps: Deps, tx: Tx, actor: Actor, input: NewOr
   const [order] = await tx
     .insert(orders)
     .values({
-      ...{ product, scope, siteId, locationIds, lines, quantity, unitCents, amountCents, currency },
+      product,
+      scope,
+      siteId,
+      locationIds,
+      lines,
+      quantity,
+      unitCents,
+      amountCents,
+      currency,
       workspaceId: actor.workspaceId,
       createdBy: actor.userId,
       state: 'pending',

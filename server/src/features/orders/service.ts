@@ -11,7 +11,7 @@ import { checkouts, orderHistory, orders, type OrderRow } from './schema';
 
 const PAGE_SIZE = 50;
 
-export const summaryOfOrder = (order: OrderRow): OrderSummary => ({
+const summaryOfOrder = (order: OrderRow): OrderSummary => ({
   id: order.id,
   number: order.number,
   product: order.product,
