@@ -17,17 +17,17 @@ interface Props {
 export function Delta({ delta, label = formatDelta(delta), small }: Props) {
   const sign = delta === 'new' ? 1 : typeof delta === 'number' ? Math.sign(delta) : 0;
   const tone = sign > 0 ? 'positive' : sign < 0 ? 'negative' : 'muted';
+  // Tables hold hundreds of these, where the sign and a plain text will do.
+  if (small)
+    return (
+      <Text variant="caption" tone={tone}>
+        {label}
+      </Text>
+    );
   return (
     <Row gap={0}>
-      {sign !== 0 && (
-        <Icon icon={sign > 0 ? ArrowUp : ArrowDown} tone={tone} size={small ? 12 : 14} />
-      )}
-      <Text
-        variant={small ? 'caption' : 'label'}
-        bold={sign !== 0 && !small}
-        tone={tone}
-        style={sign !== 0 && { marginLeft: 2 }}
-      >
+      {sign !== 0 && <Icon icon={sign > 0 ? ArrowUp : ArrowDown} tone={tone} size={14} />}
+      <Text variant="label" bold={sign !== 0} tone={tone} style={sign !== 0 && { marginLeft: 2 }}>
         {label}
       </Text>
     </Row>

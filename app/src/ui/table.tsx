@@ -164,6 +164,7 @@ export function Table<T>({ label, rows, columns: all, keyOf, initialSort, onRowP
               tabIndex={0}
               nestedScrollEnabled
               maintainVisibleContentPosition={{ disabled: true }}
+              drawDistance={80}
               data={sorted}
               keyExtractor={keyOf}
               renderItem={({ item }) => renderRow(item)}

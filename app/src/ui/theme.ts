@@ -1,8 +1,13 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, useWindowDimensions } from 'react-native';
 
+import { createSignal } from './signal';
 import { palettes } from './tokens';
 
-export const useColors = () => palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+// One listener for all: on the web, `useColorScheme` subscribes anew at each render of each text.
+const scheme = createSignal(Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => scheme.set(colorScheme));
+
+export const useColors = () => palettes[scheme.useValue() === 'dark' ? 'dark' : 'light'];
 
 /** Phone below 768, with a rail from there, desktop from 1100. */
 export function useLayout() {
