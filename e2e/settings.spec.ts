@@ -97,7 +97,7 @@ test('a second Google account is added, allowed to reply and disconnected', asyn
   await expect(total(page, 'calls')).toHaveText('420');
 
   await press(page, 'Settings');
-  await page.getByRole('switch', { name: 'Allow replies' }).last().click();
+  await page.getByRole('switch', { name: 'Allow replies' }).nth(1).click();
   await expect(page.getByText('Allowed since')).toBeVisible();
   expect(await api('GET /connections')).toMatchObject([
     { email: 'first@example.com', repliesAllowedAt: null },

@@ -40,7 +40,7 @@ const cancelled = (intent: AuthIntent) =>
     : 'That was cancelled, so nothing has changed.';
 
 /** Remembers an attempt and returns its challenge. `finishAuth` redeems the ticket that it earns. */
-export async function beginAttempt(intent: AuthIntent, returnTo = currentPath()) {
+async function beginAttempt(intent: AuthIntent, returnTo = currentPath()) {
   const verifier = randomUUID() + randomUUID();
   signInProblem.set(null);
   deviceStorage.write(ATTEMPT, { intent, verifier, returnTo } satisfies Attempt);
@@ -50,15 +50,23 @@ export async function beginAttempt(intent: AuthIntent, returnTo = currentPath())
   return hash.replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, '');
 }
 
-/** `mutate()` leaves for the provider's page, and comes back to `returnTo`: by default, here. */
-export function useAuthFlow(provider: AuthProvider, intent: AuthIntent, returnTo?: string) {
+/**
+ * `mutate()` leaves for the provider's page, and comes back to `returnTo`: by default, here.
+ * A native sheet may take the page's place as `open`.
+ */
+export function useAuthFlow(
+  provider: AuthProvider,
+  intent: AuthIntent,
+  returnTo?: string,
+  open = openHostedPage,
+) {
   return useWrite(
     async () => {
       const challenge = await beginAttempt(intent, returnTo);
       const { url } = await api('POST /auth/start', {
         body: { provider, intent, platform, challenge },
       });
-      const path = await openHostedPage(url);
+      const path = await open(url);
       if (path) goToPath(path);
       else report(intent, cancelled(intent));
     },
