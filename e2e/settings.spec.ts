@@ -116,4 +116,9 @@ test('an unknown address says so, and leads back', async ({ page, t }) => {
   await press(page, 'Go to the Dashboard');
   await expect(total(page, 'views')).toBeVisible();
   await shots(page, 'owner');
+
+  // The Dashboard stays mounted beneath another tab.
+  await openTab(page, 'Score');
+  await expect(page).toHaveURL('/score');
+  await expectAccessible(page);
 });

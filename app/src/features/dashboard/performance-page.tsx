@@ -4,9 +4,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
+import { go } from '../../navigation/go';
 import { formatAgo, formatRange } from '../../platform/format';
 import { probeServer, useOnline } from '../../platform/online';
-import { choosePeriod, select, usePeriod } from '../../platform/selection';
+import { choosePeriod, select, usePeriod, useSelection } from '../../platform/selection';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
@@ -110,6 +111,7 @@ export function PerformancePage({ title, actions, top, cards, children }: Props)
 
 function NoFigures({ locations }: { locations: number }) {
   const custom = 'from' in usePeriod();
+  const { group } = useSelection();
   return (
     <Card>
       {locations === 0 ? (
@@ -117,7 +119,11 @@ function NoFigures({ locations }: { locations: number }) {
           icon={MapPin}
           title="No locations here"
           message="This selection is empty, or all of its locations are archived."
-          action={{ label: 'Show all locations', onPress: () => select({}) }}
+          action={
+            group
+              ? { label: 'Show all locations', onPress: () => select({}) }
+              : { label: 'Manage locations', onPress: () => go('Locations') }
+          }
         />
       ) : (
         <EmptyState

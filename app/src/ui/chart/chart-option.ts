@@ -5,7 +5,7 @@ import { tint, type Colors } from '../tokens';
 import { axisTop, settledCount, toneOf, type ChartData, type ChartSeries } from './chart-data';
 
 /** The plot's margins, which the pointer's position is measured against too. */
-export const plotInsets = { left: 44, right: 20, top: 16, bottom: 26 };
+export const plotInsets = { left: 44, right: 20, top: 20, bottom: 26 };
 
 export const indexAt = (x: number, width: number, count: number) => {
   const share = (x - plotInsets.left) / (width - plotInsets.left - plotInsets.right);
@@ -37,8 +37,8 @@ export function chartOption(
     const known = one.values.slice(0, settled).filter((value) => value !== null);
     const value = upper ? Math.max(...known) : Math.min(...known);
     const index = one.values.indexOf(value);
-    // Too near the edge, the key below the chart has to do.
-    if (index < 0 || value < top * 0.12 || value > top * 0.96) return undefined;
+    // With no room under a dip, the key below the chart has to do.
+    if (index < 0 || (!upper && value < top * 0.12)) return undefined;
     const label = {
       ...axisLabel,
       show: true,
