@@ -74,7 +74,7 @@ test('edits a proposal, ignores the issue, and sees what the next audit changed'
   t,
 }) => {
   const site = await openAudited(page, t);
-  await button(page, /Page has no title|Title is missing/).click();
+  await button(page, /^Page has no title/).click();
   await expect(button(page, /^\/about\//)).toBeVisible();
   await expectAccessible(page);
   await shots(page, 'issues');

@@ -18,7 +18,6 @@ import { LastUpdated, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { FixAllButton } from '../fixes/fix-all-button';
 import { api, useIgnore, useIssueGroups, useSite } from './queries';
 import { RuleCard } from './rule-card';
 import { isAddress, pageName, shortAddress, statusBadge, viewNames } from './wording';
@@ -153,14 +152,13 @@ function GroupActions({
   }
 
   return (
-    <Row wrap justify="space-between">
+    <Row>
       <Button
         write
         label={ignored ? 'Ignore all' : 'Stop ignoring all'}
         busy={ignore.isPending}
         onPress={change}
       />
-      {view === 'open' && <FixAllButton siteId={siteId} type={group.rule.type} />}
     </Row>
   );
 }

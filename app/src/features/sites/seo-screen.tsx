@@ -100,7 +100,7 @@ export function SeoScreen() {
                 title={canAdd ? 'Add your website' : 'No website yet'}
                 message={
                   canAdd
-                    ? 'A free audit reads your pages as Google does, gives them a health score and lists what to fix.'
+                    ? 'A free audit reads your pages, gives them a health score and lists what to fix.'
                     : 'A manager can add a website and link it to these locations.'
                 }
                 action={add && { ...add, write: true }}

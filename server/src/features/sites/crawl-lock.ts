@@ -58,13 +58,13 @@ export async function failCrawl(
   which: SQL,
   message: string,
 ) {
-  await lockSite(tx, siteId);
+  const site = await lockSite(tx, siteId);
   const [crawl] = await tx
     .update(crawls)
     .set({ state: 'failed', finishedAt: clock.now(), message })
     .where(and(eq(crawls.siteId, siteId), crawlIsRunning, which))
     .returning({ storingAt: crawls.storingAt });
-  if (crawl?.storingAt) await retallySite(tx, siteId);
+  if (crawl?.storingAt && site?.lastCrawlAt) await retallySite(tx, siteId);
 }
 
 export async function releaseCrashedCrawls(deps: Deps) {
