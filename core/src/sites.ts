@@ -6,7 +6,6 @@ export type IssueState = (typeof issueStates)[number];
 
 /** What a crawl can find to have become of an issue. */
 export const issueChanges = ['new', 'reopened', 'fixed', 'retired'] as const;
-export type IssueChange = (typeof issueChanges)[number];
 
 export const crawlStates = ['queued', 'crawling', 'done', 'failed', 'cancelled'] as const;
 export type CrawlState = (typeof crawlStates)[number];
