@@ -73,6 +73,9 @@ const groupMatchSchema = z.object({
 export type GroupMatch = z.output<typeof groupMatchSchema>;
 
 export const namedSchema = z.object({ name: nameSchema });
+export const invitationInputSchema = z.object({ name: nameSchema, access: accessSchema });
+export const MAX_LIST_BYTES = 5 * 1024 * 1024;
+
 const tokenSchema = z.object({ token: z.string().max(100) });
 const memberParams = z.object({ userId: idSchema });
 
@@ -103,7 +106,7 @@ export const teamApi = defineApi({
   'POST /invitations': {
     summary: 'Make a single-use link that lasts 7 days. It is shown only now',
     access: 'owner',
-    body: z.object({ name: nameSchema, access: accessSchema }),
+    body: invitationInputSchema,
     perMinute: 60,
     response: invitationSchema.extend({ url: z.url() }),
   },
@@ -154,7 +157,7 @@ export const teamApi = defineApi({
     access: 'manager',
     wholeWorkspace: true,
     body: z.union([z.object({ text: z.string() }), z.object({ file: z.base64() })]),
-    maxBodyBytes: 8 * 1024 * 1024,
+    maxBodyBytes: MAX_LIST_BYTES * 1.5,
     perMinute: 120,
     response: groupMatchSchema,
   },
