@@ -11,10 +11,11 @@ export function deltaOf(current: number | null, previous: number | null): Delta 
   return current < previous && size > 0 ? -size : size;
 }
 
+const percent = new Intl.NumberFormat('en-US');
 const wording = { new: 'new', noChange: 'no change', noData: 'no data' };
 
 export function formatDelta(delta: Delta): string {
   if (typeof delta !== 'number') return wording[delta];
   if (delta === 0) return '0%';
-  return `${delta > 0 ? '+' : '−'}${Math.abs(delta).toLocaleString('en-US')}%`;
+  return `${delta > 0 ? '+' : '−'}${percent.format(Math.abs(delta))}%`;
 }
