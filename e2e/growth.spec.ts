@@ -103,7 +103,7 @@ test('citations: two locations in one checkout, an import, a mismatch and a ques
     await page.getByRole('searchbox', { name: 'Search directories' }).fill(name);
     await page.getByRole('checkbox', { name: new RegExp(`^${name}`) }).click();
   }
-  await expect(shown(page, /^6 directories ×/)).toBeVisible();
+  await expect(shown(page, /^6 listings ×/)).toBeVisible();
   await page.getByRole('checkbox', { name: /are correct/ }).click();
   const { staff, orderUrl, fill } = await payAndOpenOrder(page, t);
   await expect(shown(page, '0 of 6')).toBeVisible();

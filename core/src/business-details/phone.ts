@@ -8,6 +8,7 @@ import type { Finding } from './words';
 const region = (country: string | null) =>
   country && isSupportedCountry(country) ? country : undefined;
 
+const MAX_RUNS = 1000;
 const keypad = '22233344455566677778889999';
 
 /** Turns the letters of a number such as 1-800-FLOWERS into the keys that dial them. */
@@ -34,11 +35,13 @@ export function samePhone(one: string, other: string, country: string | null): b
 export function phonesIn(text: string, country: string | null): string[] {
   // The library is slow on long text, so it sees only the runs that could hold a number.
   const runs = text.match(/[+(]{0,2}\d[\d \u00a0().\u2010-\u2015/-]{6,60}\d/g) ?? [];
-  return [...new Set(runs)].flatMap((run) =>
-    findPhoneNumbersInText(run, region(country)).map(({ startsAt, endsAt }) =>
-      run.slice(startsAt, endsAt),
-    ),
-  );
+  return [...new Set(runs)]
+    .slice(0, MAX_RUNS)
+    .flatMap((run) =>
+      findPhoneNumbersInText(run, region(country)).map(({ startsAt, endsAt }) =>
+        run.slice(startsAt, endsAt),
+      ),
+    );
 }
 
 /** This number if it is among the candidates, else the first of them. */
@@ -49,5 +52,5 @@ export function findPhone(
 ): Finding | null {
   const same = candidates.find((candidate) => samePhone(candidate, phone, country));
   const value = same ?? candidates[0];
-  return value === undefined ? null : { value, same: same !== undefined };
+  return value === undefined ? null : { value: value.slice(0, 60), same: same !== undefined };
 }

@@ -42,5 +42,5 @@ export function closest(
     const likeness = shared / (words.size + wantedWords.size - shared);
     if (!best || likeness > best.likeness) best = { value, likeness };
   }
-  return best && { value: best.value, same: false };
+  return best && { value: best.value.slice(0, 300), same: false };
 }

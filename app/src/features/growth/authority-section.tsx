@@ -11,7 +11,7 @@ import { Select } from '../../ui/select';
 import { Row, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Fact } from './facts';
-import { isStopped, LineNotes, StateBadge } from './line-status';
+import { isRefunded, LineNotes, StateBadge } from './line-status';
 import { PagedCard } from './paged-card';
 import { PAID_LINKS } from './product-card';
 import { useLinks } from './queries';
@@ -98,7 +98,7 @@ function LinkRow({ link, stopped }: { link: Backlink; stopped: boolean }) {
           The publisher has not marked this link as paid, which Google’s policy requires.
         </Text>
       )}
-      <LineNotes line={link} />
+      <LineNotes line={link} isStopped={stopped} />
     </Stack>
   );
 }
@@ -115,7 +115,7 @@ export const AuthoritySection = ({ orders }: { orders: WorkOrder[] }) => (
           textsOf={(link) => [link.sourceDomain, link.title, link.anchor, link.targetUrl]}
           statesOf={({ state }) => [state]}
         >
-          {(link) => <LinkRow link={link} stopped={isStopped(orders, link)} />}
+          {(link) => <LinkRow link={link} stopped={isRefunded(orders, link)} />}
         </PagedCard>
         <TrendCard trends={trends} />
       </>

@@ -8,7 +8,7 @@ import { QueryView } from '../../ui/query-view';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { OrderBadge } from '../orders/order-badge';
-import { isStopped, StateBadge } from './line-status';
+import { isRefunded, StateBadge } from './line-status';
 import { Listings } from './listings';
 import { PagedCard } from './paged-card';
 import { useCitationSet, useCitationSets } from './queries';
@@ -46,7 +46,7 @@ function SetRow({ set, orders }: { set: CitationSet; orders: WorkOrder[] }) {
 
 export function CitationsSection({ orders }: { orders: WorkOrder[] }) {
   const urgency = (set: CitationSet) =>
-    isStopped(orders, set) ? -1 : set.counts.needsYou ? 2 : set.counts.mismatch ? 1 : 0;
+    isRefunded(orders, set) ? -1 : set.counts.needsYou ? 2 : set.counts.mismatch ? 1 : 0;
   return (
     <QueryView query={useCitationSets()}>
       {(sets) =>

@@ -7,7 +7,7 @@ import { ListRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { isStopped, LineNotes, StateBadge } from './line-status';
+import { isRefunded, LineNotes, StateBadge } from './line-status';
 import { PagedCard } from './paged-card';
 import { useContent } from './queries';
 
@@ -40,8 +40,8 @@ export const ContentSection = ({ orders }: { orders: WorkOrder[] }) => (
                   {shortAddress(item.url)}
                 </Text>
               )}
-              <StateBadge state={item.state} isStopped={isStopped(orders, item)} />
-              <LineNotes line={item} />
+              <StateBadge state={item.state} isStopped={isRefunded(orders, item)} />
+              <LineNotes line={item} isStopped={isRefunded(orders, item)} />
             </Stack>
           </ListRow>
         )}

@@ -72,7 +72,9 @@ function Work({ orders, latest }: { orders: WorkOrder[]; latest: GrowthProduct }
       ) : (
         <>
           <Grid columns={desktop ? 2 : 1} gap={16}>
-            <ProgressCard product={product} counts={countsOf(orders, product)} />
+            {own.some(({ isActive }) => isActive) && (
+              <ProgressCard product={product} counts={countsOf(orders, product)} />
+            )}
             <OrdersCard orders={own} />
           </Grid>
           {phone && <BuyButton product={product} />}

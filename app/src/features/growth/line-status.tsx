@@ -1,5 +1,5 @@
 import type { WorkLine, WorkOrder } from '@local-seo/core/api/growth';
-import { deliveredStates, lineStateNames, type LineState } from '@local-seo/core/growth';
+import { lineStateNames, type LineState } from '@local-seo/core/growth';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -26,17 +26,17 @@ const tones: Partial<Record<LineState, Tone>> = {
 interface BadgeProps {
   state: LineState;
   count?: number;
-  /** Its order was refunded, so whatever was not delivered never will be. */
+  /** Its order was refunded, so work and checks have stopped. */
   isStopped?: boolean;
 }
 
 export function StateBadge({ state, count, isStopped }: BadgeProps) {
-  if (isStopped && !deliveredStates.includes(state)) return <Badge label="Refunded" />;
+  if (isStopped) return <Badge label="Refunded" />;
   const label = lineStateNames[state] + (count === undefined ? '' : ` ${formatNumber(count)}`);
   return <Badge label={label} tone={tones[state]} />;
 }
 
-export const isStopped = (orders: WorkOrder[], { orderId }: { orderId: string }) =>
+export const isRefunded = (orders: WorkOrder[], { orderId }: { orderId: string }) =>
   orders.some(({ id, isActive }) => id === orderId && !isActive);
 
 function describeProof({
@@ -65,11 +65,13 @@ function describeProof({
 }
 
 /** The last check of a line, and what staff said about it. */
-export function LineNotes({ line }: { line: WorkLine }) {
-  const proof = describeProof(line);
+export function LineNotes({ line, isStopped }: { line: WorkLine; isStopped: boolean }) {
+  const proof = isStopped ? null : describeProof(line);
+  // A question that was answered is of no more interest once the work is delivered.
+  const isSettled = !!line.reply && line.state === 'live';
   return (
     <>
-      {!!line.note && <Text variant="label">Our staff: {line.note}</Text>}
+      {!!line.note && !isSettled && <Text variant="label">Our staff: {line.note}</Text>}
       {proof && (
         <Row gap={4} align="flex-start">
           <Icon icon={proof[0]} tone={proof[1]} size={16} />

@@ -68,8 +68,8 @@ function ListingRow({ listing, details, order, onAnswer }: RowProps) {
         <StateBadge state={state} isStopped={!order.isActive} />
       </Row>
       {state === 'mismatch' && <Differences listing={listing} details={details} />}
-      <LineNotes line={listing} />
-      {!!reply && <Text variant="label">You: {reply}</Text>}
+      <LineNotes line={listing} isStopped={!order.isActive} />
+      {!!reply && state !== 'live' && <Text variant="label">You: {reply}</Text>}
       {state === 'needsYou' && order.isActive && canAnswer && (
         <Button write label="Answer" onPress={onAnswer} style={{ alignSelf: 'flex-start' }} />
       )}

@@ -2,7 +2,7 @@
 import type { FieldErrors } from '@local-seo/core/errors';
 import type { GrowthProduct } from '@local-seo/core/growth';
 import { formatMoney } from '@local-seo/core/money';
-import { countUnits } from '@local-seo/core/orders';
+
 import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactNode } from 'react';
 import type { z } from 'zod';
@@ -22,6 +22,7 @@ import { Text } from '../../ui/text';
 import { useOffer } from '../orders/queries';
 import { useSites } from '../sites/queries';
 import { useBuyRefusal } from './product-card';
+import { countWork } from './progress-card';
 
 /** A form that makes an order and opens Checkout. It stays beneath, to come back to. */
 export function useOrderForm<Values extends object, Output>(options: {
@@ -64,7 +65,7 @@ export function OrderScreen({ product, quantity, form, children }: Props) {
           <Stack gap={0}>
             <Text variant="section">{formatMoney(quantity * offer.unitCents, offer.currency)}</Text>
             <Text variant="label" tone="muted">
-              {countUnits(product, quantity)} × {formatMoney(offer.unitCents, offer.currency)}
+              {countWork(product, quantity)} × {formatMoney(offer.unitCents, offer.currency)}
             </Text>
           </Stack>
         )}

@@ -83,7 +83,7 @@ function PieceCards({ piece }: { piece: Piece }) {
         </Text>
       </Row>
       {!!url && <ExternalLink url={url} />}
-      <LineNotes line={piece} />
+      <LineNotes line={piece} isStopped={!isActive} />
       {!!reply && (
         <Card title="The changes that you asked for">
           <Text selectable>{reply}</Text>

@@ -9,7 +9,7 @@ import {
 import { countUnits, orderName } from '@local-seo/core/orders';
 
 import { go } from '../../navigation/go';
-import { formatDate, formatNumber } from '../../platform/format';
+import { formatDate, formatNumber, plural } from '../../platform/format';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress';
@@ -18,6 +18,10 @@ import { Text } from '../../ui/text';
 import { OrderBadge } from '../orders/order-badge';
 import { StateBadge } from './line-status';
 import { PagedCard } from './paged-card';
+
+/** An order for several locations has more listings than any of them has directories. */
+export const countWork = (product: GrowthProduct, count: number) =>
+  product === 'citations' ? plural(count, 'listing') : countUnits(product, count);
 
 const goals = { citations: 'Listings live', authority: 'Links live', content: 'Pages published' };
 
@@ -72,7 +76,7 @@ export const OrdersCard = ({ orders }: { orders: WorkOrder[] }) => (
     {({ id, product, state, paidAt, counts, number }) => (
       <ListRow
         title={orderName({ number })}
-        subtitle={`${countUnits(product, progressOf(counts).total)} · ${formatDate(paidAt)}`}
+        subtitle={`${countWork(product, progressOf(counts).total)} · ${formatDate(paidAt)}`}
         trailing={<OrderBadge state={state} />}
         onPress={() => go('Order', { orderId: id })}
       />

@@ -34,4 +34,6 @@ export const useCitationQuote = () =>
   useQuery({
     ...api.query('GET /growth/citation-quote', useSelectionRequest()),
     meta: { persist: false },
+    // The form starts from the first data that it sees.
+    gcTime: 0,
   });

@@ -121,10 +121,18 @@ export async function orderCitations(deps: Deps, actor: Actor, input: CitationsI
         ({ name, domain }) => ({ title: name, domain }),
       );
       if (plan.length === 0) throw refuse('None of the chosen directories takes it.');
-      return { name: details.name, locationId, details: tidy(details, profile), country, plan };
+      const frozen = tidy(details, profile);
+      return {
+        name: frozen.name,
+        address: describeAddress(frozen),
+        details: frozen,
+        locationId,
+        country,
+        plan,
+      };
     });
-    const lines = parts.map(({ name, details, plan }) => ({
-      description: `${name} · ${describeAddress(details)}`,
+    const lines = parts.map(({ name, address, plan }) => ({
+      description: `${name} · ${address}`,
       quantity: plan.length,
     }));
     const scope = parts.length === 1 ? parts[0]!.name : `${parts.length} locations`;

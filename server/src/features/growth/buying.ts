@@ -21,7 +21,7 @@ export type CitationsInput = Body<'POST /growth/citations'>;
 
 type Part = Pick<
   typeof batches.$inferInsert,
-  'name' | 'locationId' | 'siteId' | 'details' | 'country'
+  'name' | 'locationId' | 'siteId' | 'details' | 'address' | 'country'
 > & { plan: PlannedLine[] };
 
 /** Makes the pending order, and keeps what its lines will be. */

@@ -82,6 +82,7 @@ function openState(before: Line, line: Line, product: GrowthProduct): LineState 
 function nextState(before: Line, line: Line, product: GrowthProduct): LineState {
   if (setAside.includes(line.state)) return line.state;
   if (line.attestedAt) return product === 'content' ? 'published' : 'live';
+  if (before.state === 'queued' && line.state === 'submitted') return line.state;
   const keepsProof = line.url && line.url === before.url && !before.attestedAt;
   const isProven = [...byProof, 'lost'].includes(before.state) || before.misses > 0;
   return keepsProof && isProven && !setAside.includes(before.state)
@@ -98,7 +99,9 @@ function problemOf(
   const isNewState = state !== before.state;
   const isApproved = before.state === 'approved' || before.state === 'published';
   const isNewDraft = asked.draft !== before.draft;
-  if (setAside.includes(state) && !note) return ['note', 'Tell the customer why, in a note.'];
+  const isOldNote = isNewState && setAside.includes(before.state) && note === before.note;
+  if (setAside.includes(state) && (!note || isOldNote))
+    return ['note', 'Tell the customer why, in a note.'];
   if (state === 'needsYou' && isNewState && before.reply && note === before.note) {
     return ['state', 'The customer has answered. To ask again, write a new note.'];
   }

@@ -173,6 +173,14 @@ describe('citations', () => {
     expect((await work.order()).state).toBe('inProgress');
   });
 
+  test('survive a page with characters that the database refuses', async () => {
+    const { api } = await customer();
+    const work = await paidWork(t, api, await orderCitations(api, ['Yelp']));
+    const page = { ...listed, title: 'Maple \0 Dental \ud83d Group', structured: true };
+    await work.update(0, { url: t.publishers.publish('listing', page) });
+    expect(await listings(api)).toMatchObject([{ state: 'mismatch' }]);
+  });
+
   test('are never live on staff’s word alone, nor twice by one page', async () => {
     const { api } = await customer();
     const work = await paidWork(t, api, await orderCitations(api, ['Manta', 'Yelp']));

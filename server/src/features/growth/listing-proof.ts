@@ -19,7 +19,10 @@ function fromData(
   const same = !details.hideAddress && sameAddress(details.address, value ?? '', country);
   return {
     name: findName(name ? [name] : [], details.name),
-    address: value && (!details.hideAddress || /^\d/.test(value)) ? { value, same } : null,
+    address:
+      value && (!details.hideAddress || /^\d/.test(value))
+        ? { value: value.slice(0, 300), same }
+        : null,
     phone: findPhone(phones, details.phone, country),
   };
 }

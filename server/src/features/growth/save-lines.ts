@@ -18,6 +18,10 @@ export interface LineChange {
 export const changedKeys = ({ before, after }: LineChange) =>
   (Object.keys(after) as (keyof Line)[]).filter((key) => after[key] !== before[key]);
 
+/** A fetched page can hold a null character or half an emoji, which the database refuses. */
+const storable = (_: string, value: unknown) =>
+  typeof value === 'string' ? value.replace(/[\0\p{Cs}]/gu, '') : value;
+
 /** One statement for any number of lines, which writes only the columns that changed. */
 async function write(tx: Tx, changes: LineChange[]) {
   const keys = [...new Set(changes.flatMap(changedKeys))];
@@ -29,7 +33,7 @@ async function write(tx: Tx, changes: LineChange[]) {
   }));
   const assignments = columns.map(([, column]) => `"${column}" = changed."${column}"`).join();
   await tx.execute(sql`update growth_lines set ${sql.raw(assignments)}
-    from jsonb_populate_recordset(null::growth_lines, ${JSON.stringify(records)}::jsonb) as changed
+    from jsonb_populate_recordset(null::growth_lines, ${JSON.stringify(records, storable)}::jsonb) as changed
     where growth_lines.id = changed.id`);
 }
 

@@ -52,6 +52,8 @@ export const batches = pgTable(
     name: text().notNull(),
     /** What the buyer confirmed for citations. */
     details: jsonb().$type<ListingDetails>(),
+    /** From `details`, on one line, so that lists need not read them. */
+    address: text().notNull().default(''),
     country: text(),
     /** The lines to make once the order is paid. Null from then on. */
     plan: jsonb().$type<PlannedLine[]>(),

@@ -3,14 +3,13 @@ import type { Selection } from '@local-seo/core/api/common';
 import type { CitationSet, Piece, WorkOrder } from '@local-seo/core/api/growth';
 import { found } from '@local-seo/core/errors';
 import { sumCounts, type GrowthProduct } from '@local-seo/core/growth';
-import { describeAddress } from '@local-seo/core/growth-forms';
-import { and, eq, getTableColumns, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { isPaidFor } from '@local-seo/core/orders';
+import { and, eq, getTableColumns, inArray, isNull, or, type SQL } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
 import { anyOf } from '../../platform/database/columns';
 import type { Tx } from '../../platform/database/database';
 import type { Scope } from '../../platform/database/tenancy';
-import { isPaidFor } from '@local-seo/core/orders';
 import { locations } from '../locations/schema';
 import { selected } from '../locations/selection';
 import { byTitle } from '../locations/service';
@@ -44,11 +43,10 @@ async function readBatches(
   scope: Scope,
   where: (tx: Tx) => Promise<SQL | undefined>,
 ) {
-  const { id, orderId, product, siteId, name, counts } = batches;
-  const details = sql<typeof batches.$inferSelect.details>`${batches.details} || '{"hours":[]}'`;
+  const { id, orderId, product, siteId, name, address, counts } = batches;
   const rows = await db.tenant(scope, async (tx) =>
     tx
-      .select({ id, orderId, product, siteId, name, counts, details })
+      .select({ id, orderId, product, siteId, name, address, counts })
       .from(batches)
       .where(await where(tx)),
   );
@@ -114,9 +112,13 @@ export async function listCitationSets(deps: Deps, scope: Scope, selection: Sele
   const parts = await selectedBatches(deps, scope, selection, 'citations');
   return parts
     .sort((a, b) => byTitle({ title: a.name }, { title: b.name }))
-    .map(({ id, orderId, name, details, counts }): CitationSet => {
-      return { id, orderId, name, address: describeAddress(details!), counts };
-    });
+    .map(({ id, orderId, name, address, counts }): CitationSet => ({
+      id,
+      orderId,
+      name,
+      address,
+      counts,
+    }));
 }
 
 export async function getCitationSet(deps: Deps, scope: Scope, setId: string) {

@@ -11,7 +11,7 @@ const details = {
 const line = { title: '', targetUrl: 'https://maple.example/care' };
 
 const verdictOf = (product, html, { status = 200, hideAddress = false } = {}) =>
-  judge({ status, facts: extractFacts(html, 'https://site.example/a', {}) }, line, {
+  judge({ status, headers: {}, facts: extractFacts(html, 'https://site.example/a', {}) }, line, {
     product,
     country: 'US',
     details: { ...details, hideAddress },

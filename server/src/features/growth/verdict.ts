@@ -1,5 +1,6 @@
 // What a fetched page proves about a line.
 import { visibleText, type PageFacts } from '@local-seo/audit/facts/page-facts';
+import type { Fetched } from '@local-seo/audit/http/bounded-fetch';
 import { withoutTracking } from '@local-seo/core/audit-address';
 import { shortAddress, type GrowthProduct, type ProofResult } from '@local-seo/core/growth';
 import type { ListingDetails } from '@local-seo/core/growth-forms';
@@ -45,7 +46,7 @@ function judgeLink(facts: PageFacts, line: Line): Verdict {
   const link = facts.links.find(({ url, bare }) => url && !bare && pageKey(url) === target);
   if (!link) return missing('The article does not link to the target page.');
   const wholePage = facts.robots.some((rule) => rule === 'nofollow' || rule === 'none');
-  const rel = [...new Set([...link.rel, ...(wholePage ? ['nofollow'] : [])])];
+  const rel = [...new Set([...link.rel.slice(0, 10), ...(wholePage ? ['nofollow'] : [])])];
   const heading = facts.headings.find(({ level, text, aside }) => level === 1 && text && !aside);
   const title = line.title || (heading?.text ?? facts.title ?? '').slice(0, 200);
   return { result: 'confirmed', seen: { rel, anchor: link.text.slice(0, 200) || null, title } };
@@ -67,7 +68,7 @@ function judgePiece(facts: PageFacts, { title, draft }: Line): Verdict {
 }
 
 export function judge(
-  { status, facts }: { status: number; facts: PageFacts },
+  { status, headers, facts }: Pick<Fetched, 'status' | 'headers'> & { facts: PageFacts },
   line: Line,
   bought: Bought,
 ): Verdict {
@@ -75,6 +76,7 @@ export function judge(
   if (status >= 500 && status < 600)
     return unchecked(`The site answered with an error (${status}).`);
   if (status !== 200) return unchecked(BLOCKED);
+  if (!/html/i.test(headers['content-type'] ?? 'html')) return unchecked('It is not a web page.');
   const verdict = {
     citations: () => judgeListing(facts, bought),
     authority: () => judgeLink(facts, line),
