@@ -197,6 +197,7 @@ CREATE TABLE "growth_batches" (
 	"site_id" uuid,
 	"name" text NOT NULL,
 	"details" jsonb,
+	"address" text DEFAULT '' NOT NULL,
 	"country" text,
 	"plan" jsonb,
 	"first_number" integer NOT NULL,
