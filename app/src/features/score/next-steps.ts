@@ -19,8 +19,8 @@ export const nextSteps: Record<Input, { advice: string; label: string; path: str
   },
   newReviews: {
     advice: 'Ask this week’s happy customers for a review.',
-    label: 'Go to reviews',
-    path: '/reviews',
+    label: 'Ask for reviews',
+    path: '/ask-for-reviews',
   },
   replyRate: {
     advice: 'Older reviews count too, as soon as you answer them.',
