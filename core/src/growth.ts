@@ -44,7 +44,7 @@ export const detailNames = { name: 'Name', address: 'Address', phone: 'Phone' };
 export type Counts = Partial<Record<LineState, number>>;
 
 export const deliveredStates: LineState[] = ['live', 'published'];
-export const waitingStates: LineState[] = ['needsYou', 'draft'];
+const waitingStates: LineState[] = ['needsYou', 'draft'];
 export const droppedStates: LineState[] = ['rejected', 'cancelled'];
 
 export function sumCounts(all: Counts[]): Counts {

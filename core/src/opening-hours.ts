@@ -41,7 +41,7 @@ function readTime(text: string) {
   const hours = half ? (Number(hour) % 12) + (half === 'p' ? 12 : 0) : Number(hour);
   return {
     time: `${String(hours).padStart(2, '0')}:${minutes}`,
-    isSure: !!half || /^0/.test(hour),
+    isSure: !!half || hour.startsWith('0'),
   };
 }
 

@@ -120,7 +120,9 @@ function CitationsForm({ quote }: { quote: CitationQuote }) {
       <MultiSelect
         noun="locations"
         items={quote.locations.map(({ id, details, orderedBefore }) => ({
-          ...{ id, title: details.name, subtitle: describeAddress(details) },
+          id,
+          title: details.name,
+          subtitle: describeAddress(details),
           badge: orderedBefore ? 'Ordered before' : undefined,
         }))}
         {...form.choice('locationIds')}

@@ -12,8 +12,12 @@ import { Checkbox } from '../../ui/toggles';
 function typedOf({ address, hours, ...rest }: ListingDetails) {
   const [street = '', ...more] = address.lines;
   return {
-    ...{ ...rest, street, suite: more.join(', '), town: address.town ?? '' },
-    ...{ region: address.region ?? '', postalCode: address.postalCode ?? '' },
+    ...rest,
+    street,
+    suite: more.join(', '),
+    town: address.town ?? '',
+    region: address.region ?? '',
+    postalCode: address.postalCode ?? '',
     days: weekdays.map((day) => (hours.length > 0 ? hoursOn(hours, day) : '')),
   };
 }

@@ -70,7 +70,10 @@ function describeProof({ url, result, reason, findings, checkedAt }: Line) {
 }
 
 const fixed = (key: string, label: string, value: Column['value'], more?: Partial<Column>) => ({
-  ...{ key, label, editable: false, value },
+  key,
+  label,
+  editable: false,
+  value,
   ...more,
 });
 

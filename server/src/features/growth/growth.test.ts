@@ -273,7 +273,10 @@ describe('authority', () => {
   test('a link is lost only after three misses in a row, and returns to the queue', async () => {
     const { work, url, target, link, ...member } = await linkOrder();
     expect(await link()).toMatchObject({
-      ...{ state: 'live', title: 'Healthy teeth', anchor: 'a dentist', rel: ['sponsored'] },
+      state: 'live',
+      title: 'Healthy teeth',
+      anchor: 'a dentist',
+      rel: ['sponsored'],
       domainRating: { rating: 41, provider: 'Ahrefs' },
     });
     expect((await work.order()).state).toBe('complete');

@@ -73,7 +73,11 @@ export async function announce(
   const alerts = all.map(({ topic, title, body, batchId }): NewAlert => {
     const { locationId, siteId } = parts.find(({ id }) => id === batchId)!;
     return {
-      ...{ workspaceId: order.workspaceId, kind: 'order', title, locationId, siteId },
+      workspaceId: order.workspaceId,
+      kind: 'order',
+      title,
+      locationId,
+      siteId,
       key: `work:${order.id}:${topic}:${dayOf(deps.clock.now())}`,
       body: `${orderName(order)} · ${body}`,
       target: { type: 'order', orderId: order.id },

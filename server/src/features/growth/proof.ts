@@ -4,7 +4,7 @@ import { fetchPage } from '@local-seo/audit/fetch-page';
 import { FetchError } from '@local-seo/audit/http/fetch-error';
 import { dayOf } from '@local-seo/core/days';
 import { deliveredStates, MISSES_UNTIL_LOST, type GrowthProduct } from '@local-seo/core/growth';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, isNotNull, lte } from 'drizzle-orm';
 import pLimit from 'p-limit';
 
 import type { Deps } from '../../deps';
@@ -79,8 +79,14 @@ export async function proveWork(deps: Deps, { orderId }: { orderId: string }, { 
 
   await db.system.transaction(async (tx) => {
     const order = await lockPaidOrder(tx, orderId);
-    if (!order)
-      return void (await tx.update(lines).set({ dueAt: null }).where(eq(lines.orderId, orderId)));
+    if (!order) {
+      // It was refunded.
+      await tx
+        .update(lines)
+        .set({ dueAt: null })
+        .where(and(eq(lines.orderId, orderId), isNotNull(lines.dueAt)));
+      return;
+    }
     const current = await selectLines(tx, orderId, anyOf(lines.id, [...byId.keys()]));
     const changes = current.flatMap((before) => {
       const { line, bought, verdict } = byId.get(before.id)!;

@@ -61,8 +61,13 @@ async function readBatches(
       const order = byId.get(row.orderId);
       if (!order?.paidAt) return [];
       const shown: WorkOrder = {
-        ...{ id: order.id, number: order.number, product: row.product, state: order.state },
-        ...{ isActive: isPaidFor(order), paidAt: order.paidAt.toISOString(), counts: row.counts },
+        id: order.id,
+        number: order.number,
+        product: row.product,
+        state: order.state,
+        isActive: isPaidFor(order),
+        paidAt: order.paidAt.toISOString(),
+        counts: row.counts,
       };
       return [{ ...row, order: shown }];
     })

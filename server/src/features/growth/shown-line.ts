@@ -11,7 +11,14 @@ function shownLine(line: Summary): WorkLine {
   const { id, orderId, state, title, url, deliveredOn, note, reply } = line;
   const { result, reason, checkedAt, attestedAt } = line;
   return {
-    ...{ id, orderId, state, title, url, deliveredOn, note, reply },
+    id,
+    orderId,
+    state,
+    title,
+    url,
+    deliveredOn,
+    note,
+    reply,
     proof: result && checkedAt && { result, reason, at: checkedAt.toISOString() },
     attestedAt: attestedAt?.toISOString() ?? null,
   };
@@ -27,7 +34,10 @@ export function shownBacklink(line: Summary): Backlink {
   const { targetUrl, anchor, rel, rating, provider, ratedOn: day } = line;
   return {
     ...shownLine(line),
-    ...{ sourceDomain: sourceOf(line), targetUrl: targetUrl!, anchor, rel },
+    sourceDomain: sourceOf(line),
+    targetUrl: targetUrl!,
+    anchor,
+    rel,
     domainRating: rating !== null && provider && day ? { rating, provider, day } : null,
   };
 }

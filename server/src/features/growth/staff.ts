@@ -85,7 +85,10 @@ export async function listLines(tx: Tx, work: Work, filter: LineFilter = {}) {
       ? await tx.$count(lines, and(eq(lines.orderId, work.order.id), where))
       : work.total,
     lines: rows.map((line) => ({
-      ...{ id: line.id, batchId: line.batchId, state: line.state, result: line.result },
+      id: line.id,
+      batchId: line.batchId,
+      state: line.state,
+      result: line.result,
       cells: Object.fromEntries(read(line).map((cell, at) => [work.columns[at]!.key, cell])),
     })),
   };
