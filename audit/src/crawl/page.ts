@@ -51,7 +51,7 @@ const kept = {
   valueLength: 2_000,
   headings: 3,
   paragraphs: 4,
-  paragraphLength: 320,
+  paragraphLength: 220,
   minParagraphLength: 25,
 };
 const proseElements = /^(p|div|section|article|main|body|td|dd|li|header|center|form)$/;

@@ -7,6 +7,7 @@ export interface RobotsFile {
   rules: ReturnType<typeof robotsParser>;
   /** Why it could not be read. RFC 9309 then forbids crawling. */
   unreadable: FetchError | Fetched | null;
+  forbidsAnything: boolean;
 }
 
 const originOf = (url: string) => url.slice(0, url.indexOf('/', 8));
@@ -34,7 +35,8 @@ export class Robots {
 
   /** True also where robots.txt was never read, since nothing is known against it. */
   allows(url: string, name = this.name): boolean {
-    return this.files.get(originOf(url))?.rules.isAllowed(url, name) !== false;
+    const file = this.files.get(originOf(url));
+    return !file?.forbidsAnything || file.rules.isAllowed(url, name) !== false;
   }
 
   private async load(origin: string): Promise<RobotsFile> {
@@ -52,7 +54,11 @@ export class Robots {
       // The RFC lets endless redirects count as no file at all.
       if (error.reason !== 'redirects') unreadable = error;
     }
-    const file = { rules: robotsParser(url, text), unreadable };
+    const file = {
+      rules: robotsParser(url, text),
+      unreadable,
+      forbidsAnything: /disallow/i.test(text),
+    };
     this.files.set(origin, file);
     this.client.keepDelay((file.rules.getCrawlDelay(this.name) ?? 0) * 1000);
     return file;
