@@ -68,7 +68,7 @@ test('invites a client who sees only their group, until they are removed @agency
   await shots(page, 'team');
   await page.getByRole('button', { name: 'Sample Client' }).click();
   await button(page, 'Remove').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Remove' }).click();
+  await page.getByRole('dialog').last().getByRole('button', { name: 'Remove' }).click();
   await expect(page.getByText('Member removed')).toBeVisible();
   await client.reload();
   await expect(client.getByRole('button', { name: 'Connect Google' })).toBeVisible();
@@ -96,6 +96,6 @@ test('makes an API token that reads figures, and revokes it', async ({ page, t }
   await expect(page.getByText(/Used /)).toBeVisible();
   await shots(page, 'api-tokens');
   await button(page, 'Revoke').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Revoke' }).click();
+  await page.getByRole('dialog').last().getByRole('button', { name: 'Revoke' }).click();
   await expect.poll(status).toBe(401);
 });

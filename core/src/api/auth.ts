@@ -16,7 +16,7 @@ export type AuthIntent = (typeof authIntents)[number];
 
 const meSchema = z.object({
   user: z.object({ id: idSchema, email: z.string().nullable(), name: z.string().nullable() }),
-  /** The one named by the `X-Workspace` header; without it, the first of `workspaces`. */
+  /** The one named by the `X-Workspace` header; without it, the oldest that has locations. */
   workspace: z.object({
     id: idSchema,
     name: z.string(),

@@ -1,6 +1,6 @@
 import { idSchema } from '@local-seo/core/api/common';
 import { AppError } from '@local-seo/core/errors';
-import { and, asc, desc, eq, gt } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, sql } from 'drizzle-orm';
 import type { Context } from 'hono';
 import { getCookie } from 'hono/cookie';
 
@@ -10,11 +10,15 @@ import { HOUR, later } from '../../platform/clock';
 import type { Tx } from '../../platform/database/database';
 import { digest } from '../../platform/secrets';
 import { limitsOf } from '../locations/groups';
+import { locations } from '../locations/schema';
 import { members } from '../workspaces/schema';
 import { apiTokens, sessions } from './schema';
 import { SESSION_COOKIE, SESSION_IDLE, sessionIdOf } from './sessions';
 
 export const API_TOKEN_PREFIX = 'lseo_';
+
+/** Someone who was invited starts where there is something to see, not in their own empty workspace. */
+const hasLocations = sql`exists (select from ${locations} where ${locations.workspaceId} = ${members.workspaceId})`;
 
 async function toActor(tx: Tx, member: typeof members.$inferSelect, sessionId: string | null) {
   const { workspaceId, userId, role, limited } = member;
@@ -55,7 +59,7 @@ async function fromSession(deps: Deps, http: Context, token: string) {
     .innerJoin(members, eq(members.userId, sessions.userId))
     .where(and(eq(sessions.id, sessionId), gt(sessions.lastSeenAt, later(now, -SESSION_IDLE))))
     .orderBy(
-      ...(wanted ? [desc(eq(members.workspaceId, wanted))] : []),
+      desc(wanted ? eq(members.workspaceId, wanted) : hasLocations),
       asc(members.joinedAt),
       asc(members.workspaceId),
     )
