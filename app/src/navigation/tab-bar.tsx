@@ -40,7 +40,7 @@ export function TabBar({ active }: { active?: string }) {
       };
   const item: ViewStyle = desktop
     ? { flexDirection: 'row', gap: 12, paddingHorizontal: 12 }
-    : { gap: 4, paddingVertical: 8, flex: phone ? 1 : undefined };
+    : { gap: 4, paddingVertical: 8, ...(phone && { flexGrow: 1, minWidth: 60 }) };
 
   return (
     <View

@@ -19,8 +19,8 @@ interface Props {
 }
 
 const Line = ({ label, value }: { label: string; value: number | null }) => (
-  <Row wrap justify="space-between" style={{ rowGap: 0 }}>
-    <Text variant="caption" tone="muted">
+  <Row gap={4} align="flex-start">
+    <Text variant="caption" tone="muted" style={{ flex: 1 }}>
       {label}
     </Text>
     <Text variant="caption" bold>
