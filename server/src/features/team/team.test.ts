@@ -47,10 +47,10 @@ describe('invitations', () => {
     });
     await expect(accept(api, used)).rejects.toThrow('already a member');
     await accept(first, used);
-    expect((await first('GET /me')).workspaces.map(({ role }) => role)).toEqual([
-      'owner',
-      'viewer',
-    ]);
+    expect(await first('GET /me')).toMatchObject({
+      workspace: { role: 'viewer' },
+      workspaces: [{ role: 'owner' }, { role: 'viewer' }],
+    });
     await api('DELETE /invitations/{invitationId}', { params: { invitationId: withdrawn.id } });
     for (const spent of [used, withdrawn])
       await expect(accept(second, spent)).rejects.toThrow('Ask for a new link');
