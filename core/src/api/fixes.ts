@@ -54,6 +54,8 @@ const fixSchema = z.object({
 });
 export type Fix = z.output<typeof fixSchema>;
 
+const startedSchema = z.object({ orderId: idSchema.nullable() });
+
 const site = z.object({ siteId: idSchema });
 const fix = z.object({ fixId: idSchema });
 const oneOrAll = z.object({ fixId: idSchema.optional() });
@@ -83,7 +85,15 @@ export const fixesApi = defineApi({
       publish: z.boolean().default(false),
       platform: platformSchema.default('web'),
     }),
-    response: z.object({ orderId: idSchema.nullable() }),
+    response: startedSchema,
+  },
+  'POST /sites/{siteId}/fixes/resume': {
+    summary: 'Choose the fixes that await payment again, as after a checkout that lapsed',
+    access: 'manager',
+    perMinute: 60,
+    params: site,
+    body: z.object({ platform: platformSchema.default('web') }),
+    response: startedSchema,
   },
   'GET /sites/{siteId}/fixes': {
     summary: 'A site’s fixes and their receipts, newest first',

@@ -97,7 +97,11 @@ export function CmsForm({ siteId, suggestion, onDone, canCancel }: Props) {
         {how}
       </Text>
       {type === suggestion.type && !!suggestion.note && (
-        <Banner title="Your site says" message={suggestion.note} />
+        <Banner title="Your site says">
+          <Text selectable variant="label">
+            {suggestion.note}
+          </Text>
+        </Banner>
       )}
       {fields.map(({ name, label, hint, isSecret }) => (
         <Fragment key={name}>

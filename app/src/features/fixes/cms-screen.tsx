@@ -11,6 +11,7 @@ import { LastUpdated, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { SkeletonRows } from '../../ui/skeleton';
 import { useWrite } from '../../ui/use-write';
+import { useSite } from '../sites/queries';
 import { CmsForm } from './cms-form';
 import { ConnectionDetails } from './connection-details';
 import { api, useConnection } from './queries';
@@ -28,6 +29,7 @@ function Setup(props: { siteId: string; canCancel: boolean; onDone: () => Promis
 export function CmsScreen() {
   const { siteId, approval } = useParams('Cms');
   const setParams = useSetParams('Cms');
+  const site = useSite(siteId).data;
   const query = useConnection(siteId);
   const mayConnect = useCan('manager');
   const [isReplacing, setReplacing] = useState(false);
@@ -51,7 +53,7 @@ export function CmsScreen() {
   }, [approval, variables, mutate, setParams]);
 
   return (
-    <Screen narrow>
+    <Screen narrow title={site?.label}>
       <LastUpdated query={query} />
       {finish.error && (
         <Banner

@@ -47,7 +47,7 @@ export function FixActions({ siteId, fix }: { siteId: string; fix: Fix }) {
   const params = { fixId: fix.id };
   if (state === 'applying' || state === 'undoing' || state === 'undone') return null;
   return (
-    <Row wrap>
+    <Row wrap style={{ maxWidth: '100%' }}>
       {state === 'failed' && <Action label="Retry" run={() => retry(siteId, fix.id)} />}
       {state === 'needsConfirmation' && (
         <Action label="Overwrite" run={() => api('POST /fixes/{fixId}/overwrite', { params })} />

@@ -2,6 +2,7 @@ import { fixStates } from '@local-seo/core/fixes';
 import Wrench from 'lucide-react-native/icons/wrench';
 
 import { go, useParams, useSetParams } from '../../navigation/go';
+import { platform } from '../../platform/device';
 import { formatNumber, plural } from '../../platform/format';
 import { useCan } from '../../platform/session';
 import { Banner } from '../../ui/banner';
@@ -13,13 +14,20 @@ import { ProgressBar } from '../../ui/progress';
 import { LastUpdated, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Row } from '../../ui/stack';
+import { useWrite } from '../../ui/use-write';
+import { useSite } from '../sites/queries';
 import { Action, publish, retry } from './fix-actions';
-import { countOf, useFixes, type Counts } from './queries';
+import { api, countOf, useFixes, type Counts } from './queries';
 import { Receipt } from './receipt';
 import { describeTarget, stateLabels } from './wording';
 
 function Overview({ siteId, counts }: { siteId: string; counts: Counts }) {
   const mayAct = useCan('manager');
+  const resume = useWrite(async () => {
+    const request = { params: { siteId }, body: { platform } };
+    const { orderId } = await api('POST /sites/{siteId}/fixes/resume', request);
+    if (orderId) go('Checkout', { orderId });
+  });
   const { applying = 0, awaitingPayment = 0, awaitingPublish = 0, failed = 0, fixed = 0 } = counts;
   return (
     <>
@@ -35,7 +43,16 @@ function Overview({ siteId, counts }: { siteId: string; counts: Counts }) {
         <Banner
           tone="warning"
           message={`${plural(awaitingPayment, 'fix is', 'fixes are')} waiting for payment. Nothing changes until then.`}
-          action={{ label: 'See orders', onPress: () => go('Orders') }}
+          action={
+            mayAct
+              ? {
+                  label: 'Go to checkout',
+                  write: true,
+                  busy: resume.isPending,
+                  onPress: resume.mutate,
+                }
+              : undefined
+          }
         />
       )}
       {mayAct && (failed > 1 || awaitingPublish > 1) && (
@@ -55,11 +72,12 @@ export function FixesScreen() {
   const setParams = useSetParams('Fixes');
   const { siteId } = params;
   const state = fixStates.find((known) => known === params.state);
+  const site = useSite(siteId).data;
   const fixes = useFixes(siteId, { state });
   const toSite = { label: 'See the site’s issues', onPress: () => go('Site', { siteId }) };
 
   return (
-    <Screen narrow>
+    <Screen narrow title={site?.label}>
       <LastUpdated query={fixes} />
       <QueryView query={fixes}>
         {({ items, counts }) =>

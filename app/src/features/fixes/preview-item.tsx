@@ -1,12 +1,14 @@
 import type { FixCandidate } from '@local-seo/core/api/fixes';
-import { tidyValue } from '@local-seo/core/fixes';
+import { fitsSnippet } from '@local-seo/core/audit-snippet';
+import { tidyValue, type FixKind } from '@local-seo/core/fixes';
 import Copy from 'lucide-react-native/icons/copy';
 
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { copyText } from '../../ui/copy';
+import { ExternalLink } from '../../ui/external-link';
 import { TextField } from '../../ui/field';
-import { Row } from '../../ui/stack';
+import { Row, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { Checkbox } from '../../ui/toggles';
 import { htmlFor, manualSteps } from './manual-steps';
@@ -22,6 +24,15 @@ interface Props {
   error: string | undefined;
   /** False when one reason holds for the whole list, and is said above it. */
   showsObstacle: boolean;
+}
+
+/** Only what needs attention, since a list may hold hundreds. */
+function warningFor(kind: FixKind, value: string) {
+  if (value === '') return 'The page gives nothing to draw on, so this needs your own words.';
+  const isCut =
+    (kind === 'metaTitle' && !fitsSnippet(value, 'title')) ||
+    (kind === 'metaDescription' && !fitsSnippet(value, 'description'));
+  return isCut ? 'Google will cut this short.' : undefined;
 }
 
 export function PreviewItem({
@@ -46,18 +57,22 @@ export function PreviewItem({
           {name}
         </Text>
       )}
-      <ValueLine label="Before" value={item.before} />
+      <Row justify="space-between" align="flex-start">
+        <Stack grow>
+          <ValueLine label="Before" value={item.before} />
+        </Stack>
+        <ExternalLink
+          url={item.imageUrl ?? item.pageUrl}
+          label={item.imageUrl ? 'View image' : 'View page'}
+        />
+      </Row>
       <TextField
         label="After"
         aria-label={`New value: ${name}`}
         value={value}
         onChangeText={onEdit}
         error={error}
-        hint={
-          tidy === ''
-            ? 'The page gave us nothing to draw on. Write one in your own words.'
-            : undefined
-        }
+        hint={warningFor(kind, tidy)}
         multiline={!isAddress}
         inputMode={isAddress ? 'url' : 'text'}
         autoCapitalize={isAddress ? 'none' : 'sentences'}

@@ -16,6 +16,7 @@ import { Screen } from '../../ui/screen';
 import { toast } from '../../ui/toast';
 import { Checkbox } from '../../ui/toggles';
 import { useWrite } from '../../ui/use-write';
+import { useSite } from '../sites/queries';
 import { PreviewFooter } from './preview-footer';
 import { PreviewItem } from './preview-item';
 import { api, startFixes } from './queries';
@@ -64,6 +65,7 @@ export function PreviewScreen() {
     meta: { persist: false },
     gcTime: 0,
   });
+  const site = useSite(siteId).data;
   const choice = useChoice(preview.data?.items ?? [], issue && params.value);
   const { fixable, chosen } = choice;
   const [publish, setPublish] = useState(false);
@@ -111,7 +113,7 @@ export function PreviewScreen() {
   );
 
   return (
-    <Screen narrow footer={footer}>
+    <Screen narrow footer={footer} title={site?.label}>
       <QueryView query={preview}>
         {(data) =>
           data.items.length === 0 ? (

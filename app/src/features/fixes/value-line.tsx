@@ -1,16 +1,6 @@
-import { Stack } from '../../ui/stack';
-import { Text } from '../../ui/text';
+import { Fact } from '../sites/rule-card';
 
 /** A labelled value of a page, which may be missing. */
-export function ValueLine({ label, value }: { label: string; value: string | null }) {
-  return (
-    <Stack gap={4}>
-      <Text variant="label" bold>
-        {label}
-      </Text>
-      <Text selectable tone={value === null ? 'muted' : 'text'}>
-        {value ?? 'Missing'}
-      </Text>
-    </Stack>
-  );
-}
+export const ValueLine = ({ label, value }: { label: string; value: string | null }) => (
+  <Fact label={label}>{value ?? 'None'}</Fact>
+);

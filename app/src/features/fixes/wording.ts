@@ -2,6 +2,7 @@ import type { CmsConnection } from '@local-seo/core/api/cms';
 import type { FixKind, FixState, FixTarget } from '@local-seo/core/fixes';
 
 import type { Tone } from '../../ui/tokens';
+import { pathOf } from '../sites/wording';
 
 type Label = { label: string; tone: Tone };
 
@@ -36,8 +37,13 @@ export const PUBLISH_WARNING =
 
 /** "Title of /about/", "Alt text of chair.jpg on /about/". */
 export function describeTarget({ kind, pageUrl, imageUrl }: FixTarget) {
-  const path = pageUrl.replace(/^\w+:\/\/[^/]+/, '');
+  const path = pathOf(pageUrl);
   const page = path === '/' ? 'the home page' : path;
-  const image = imageUrl?.split('?')[0]?.split('/').at(-1);
+  // Webflow puts an id before each file's name.
+  const image =
+    imageUrl &&
+    pathOf(imageUrl)
+      .replace(/\?.*/, '')
+      .replace(/.*\/([\da-f]{24}_)?/, '');
   return `${kindNames[kind].one} of ${image ? `${image} on ${page}` : page}`;
 }

@@ -19,7 +19,7 @@ import { fulfil, refundUnused } from './payment';
 import { pluginZip } from './plugin-zip';
 import { previewFixes } from './preview';
 import { markReopened, runFixes, sweepFixes, wakeFixes } from './run';
-import { startFixes } from './start';
+import { resumeFixes, startFixes } from './start';
 
 const cmsRoutes = implement(cmsApi, {
   'GET /sites/{siteId}/cms': ({ deps, actor, params }) => getConnection(deps, actor, params.siteId),
@@ -42,6 +42,8 @@ const fixRoutes = implement(fixesApi, {
     previewFixes(deps, actor, params.siteId, query),
   'POST /sites/{siteId}/fixes': ({ deps, actor, params, body }) =>
     startFixes(deps, actor, params.siteId, body),
+  'POST /sites/{siteId}/fixes/resume': ({ deps, actor, params, body }) =>
+    resumeFixes(deps, actor, params.siteId, body.platform),
   'GET /sites/{siteId}/fixes': ({ deps, actor, params, query }) =>
     listFixes(deps, actor, params.siteId, query),
   'POST /sites/{siteId}/fixes/retry': ({ deps, actor, params, body }) =>

@@ -94,6 +94,20 @@ test('an abandoned choice does not run with a later one', async () => {
   expect(website.received.map((event) => event.kind)).toEqual(['canonical']);
 });
 
+test('no fix runs when checkout lapses, and the same choice can be paid for later', async () => {
+  const lapsed = await f.choose([{ ...title, proposed: 'Chosen earlier' }]);
+  t.clock.advance(31 * MINUTE);
+  await t.sweep();
+  expect((await order(lapsed)).state).toBe('failed');
+  expect(website.received).toEqual([]);
+  const { orderId } = await api('POST /sites/{siteId}/fixes/resume', {
+    params: f.params,
+    body: {},
+  });
+  await payOrder(t, api, orderId);
+  expect(await html()).toContain('<title>Chosen earlier');
+});
+
 test('nothing is sold without a working connection or a valid value', async () => {
   const { orders } = await api('GET /orders');
   const canonical = await f.find('canonical', '/new-patients/');

@@ -1,5 +1,5 @@
 import { AppError, type FieldErrors } from '@local-seo/core/errors';
-import { publishedValue, valueProblem } from '@local-seo/core/fixes';
+import { MAX_FIXES_AT_ONCE, publishedValue, valueProblem } from '@local-seo/core/fixes';
 import type { BuyPlatform } from '@local-seo/core/orders';
 import { and, eq, inArray, isNull, lt, or } from 'drizzle-orm';
 
@@ -104,4 +104,14 @@ export async function startFixes(deps: Deps, actor: Actor, siteId: string, choic
     await moveEach(deps, tx, siteId, [{ which, change: { state: 'awaitingPayment' } }]);
     return { orderId: await orderAutoFix(deps, tx, actor, site, choice.platform) };
   });
+}
+
+export async function resumeFixes(deps: Deps, actor: Actor, siteId: string, platform: BuyPlatform) {
+  const isWaiting = and(eq(fixes.siteId, siteId), eq(fixes.state, 'awaitingPayment'));
+  const waiting = await deps.db.tenant(actor, (tx) =>
+    tx.select().from(fixes).where(isWaiting).limit(MAX_FIXES_AT_ONCE),
+  );
+  const items = waiting.map((fix) => ({ issueId: fix.issueIds[0]!, value: fix.after }));
+  const publish = waiting.every((fix) => fix.mayPublish);
+  return startFixes(deps, actor, siteId, { items, publish, platform });
 }
