@@ -5,7 +5,7 @@ import type { TestServer } from './server';
 /** Does to one site what a user does on the fix screens. Each action waits for the jobs it starts. */
 export function fixer(t: TestServer, api: Api, siteId: string) {
   const params = { siteId };
-  const settled = async (call: Promise<unknown>) => void (await call, await t.settle());
+  const settled = (call: Promise<unknown>) => call.then(t.settle);
   const preview = (query = {}) => api('GET /sites/{siteId}/fixes/preview', { params, query });
   const list = (query = {}) => api('GET /sites/{siteId}/fixes', { params, query });
 

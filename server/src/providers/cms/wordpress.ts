@@ -38,7 +38,7 @@ const fixSchema = z.object({ value: z.string().nullable() });
 
 /** This form works under every permalink setting, which /wp-json/ does not. */
 const routeUrl = (endpoint: string, route: string, query: Record<string, string> = {}) =>
-  `${endpoint.replace(/\/$/, '')}/index.php?${new URLSearchParams({ rest_route: route, ...query })}`;
+  `${endpoint.replace(/\/$/, '')}/index.php?${new URLSearchParams({ rest_route: route, ...query }).toString()}`;
 
 async function readIndex({ dispatcher, siteUrl }: CmsContext, endpoint: string) {
   const url = routeUrl(endpoint, '/', { _fields: 'home,namespaces,authentication' });
