@@ -2,9 +2,9 @@
 import type { Selection } from '@local-seo/core/api/common';
 import type { CitationSet, Piece, WorkOrder } from '@local-seo/core/api/growth';
 import { found } from '@local-seo/core/errors';
-import { sumCounts, type GrowthProduct } from '@local-seo/core/growth';
+import type { GrowthProduct } from '@local-seo/core/growth';
 import { isPaidFor } from '@local-seo/core/orders';
-import { and, eq, getTableColumns, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
 import { anyOf } from '../../platform/database/columns';
@@ -34,22 +34,13 @@ async function inSelection(tx: Tx, selection: Selection) {
   return or(inArray(batches.locationId, ids), others);
 }
 
+type Counted = Pick<typeof batches.$inferSelect, 'orderId' | 'product' | 'counts'>;
+
 /**
- * The batches that the caller may see, of orders that were paid. An order can span locations that a
- * limited member cannot see, so its state is read apart, and nothing else of it.
+ * Keeps the rows of paid orders, newest first. An order can span locations that a limited member
+ * cannot see, so its state is read outside their transaction, and nothing else of it is shown.
  */
-async function readBatches(
-  { db }: Deps,
-  scope: Scope,
-  where: (tx: Tx) => Promise<SQL | undefined>,
-) {
-  const { id, orderId, product, siteId, name, address, counts } = batches;
-  const rows = await db.tenant(scope, async (tx) =>
-    tx
-      .select({ id, orderId, product, siteId, name, address, counts })
-      .from(batches)
-      .where(await where(tx)),
-  );
+async function withOrders<Row extends Counted>({ db }: Deps, rows: Row[]) {
   const { number, state, paidAt, amountCents, refundedCents, refundingCents } = orders;
   const states = await db.system
     .select({ id: orders.id, number, state, paidAt, amountCents, refundedCents, refundingCents })
@@ -72,6 +63,17 @@ async function readBatches(
       return [{ ...row, order: shown }];
     })
     .sort((a, b) => b.order.number - a.order.number);
+}
+
+async function readBatches(deps: Deps, scope: Scope, where: (tx: Tx) => Promise<SQL | undefined>) {
+  const { id, orderId, product, siteId, name, address, counts } = batches;
+  const rows = await deps.db.tenant(scope, async (tx) =>
+    tx
+      .select({ id, orderId, product, siteId, name, address, counts })
+      .from(batches)
+      .where(await where(tx)),
+  );
+  return withOrders(deps, rows);
 }
 
 export const selectedBatches = (
@@ -106,11 +108,18 @@ async function linesOf<Batch extends { id: string }>(tx: Tx, parts: Batch[]) {
 }
 
 export async function listWorkOrders(deps: Deps, scope: Scope, selection: Selection) {
-  const byId = new Map<string, WorkOrder>();
-  for (const { order, counts } of await selectedBatches(deps, scope, selection)) {
-    byId.set(order.id, { ...order, counts: sumCounts([byId.get(order.id)?.counts ?? {}, counts]) });
-  }
-  return [...byId.values()];
+  const { rows } = await deps.db.tenant(scope, async (tx) =>
+    tx.execute<Counted>(sql`
+      select order_id as "orderId", product, jsonb_object_agg(state, count) as counts
+      from (
+        select order_id, product, key as state, sum(value::int) as count
+        from growth_batches, jsonb_each_text(counts)
+        where ${await inSelection(tx, selection)}
+        group by order_id, product, key
+      ) as sums
+      group by order_id, product`),
+  );
+  return (await withOrders(deps, rows)).map(({ order }) => order);
 }
 
 export async function listCitationSets(deps: Deps, scope: Scope, selection: Selection) {

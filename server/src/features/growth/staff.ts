@@ -111,7 +111,7 @@ async function sharedUrls(tx: Tx, { order }: Work, changes: LineChange[]) {
     .from(lines)
     .where(
       and(
-        eq(lines.orderId, order.id),
+        anyOf(batchId, [...new Set(moved.map(({ after }) => after.batchId))]),
         anyOf(
           url,
           moved.map(({ after }) => after.url!),
