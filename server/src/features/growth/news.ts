@@ -2,11 +2,10 @@ import { dayOf } from '@local-seo/core/days';
 import { orderName } from '@local-seo/core/orders';
 
 import type { Deps } from '../../deps';
-import { anyOf } from '../../platform/database/columns';
 import type { Tx } from '../../platform/database/database';
 import { raiseAlerts, type NewAlert } from '../alerts/raise';
 import type { OrderRow } from '../orders/schema';
-import { batches, type Line } from './schema';
+import type { Line } from './schema';
 import { sourceOf } from './shown-line';
 
 interface News {
@@ -53,35 +52,18 @@ export async function announce(
   order: OrderRow,
   changes: { before: Line; after: Line }[],
 ) {
-  const byTopic = new Map<string, News & { batchId: string }>();
+  const byTopic = new Map<string, NewAlert>();
   for (const { before, after } of changes) {
     const news = newsOf(order.product, before, after);
-    if (news && !byTopic.has(news.topic))
-      byTopic.set(news.topic, { ...news, batchId: after.batchId });
-  }
-  if (byTopic.size === 0) return;
-  const all = [...byTopic.values()];
-  const parts = await tx
-    .select({ id: batches.id, locationId: batches.locationId, siteId: batches.siteId })
-    .from(batches)
-    .where(
-      anyOf(
-        batches.id,
-        all.map(({ batchId }) => batchId),
-      ),
-    );
-  const alerts = all.map(({ topic, title, body, batchId }): NewAlert => {
-    const { locationId, siteId } = parts.find(({ id }) => id === batchId)!;
-    return {
+    if (!news || byTopic.has(news.topic)) continue;
+    byTopic.set(news.topic, {
       workspaceId: order.workspaceId,
       kind: 'order',
-      title,
-      locationId,
-      siteId,
-      key: `work:${order.id}:${topic}:${dayOf(deps.clock.now())}`,
-      body: `${orderName(order)} · ${body}`,
+      key: `work:${order.id}:${news.topic}:${dayOf(deps.clock.now())}`,
+      title: news.title,
+      body: `${orderName(order)} · ${news.body}`,
       target: { type: 'order', orderId: order.id },
-    };
-  });
-  await raiseAlerts(deps, tx, alerts);
+    });
+  }
+  await raiseAlerts(deps, tx, [...byTopic.values()]);
 }
