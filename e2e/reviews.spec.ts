@@ -125,6 +125,29 @@ test('clears the inbox by keyboard, then edits and deletes a reply', async ({ pa
   expect(repliesAt(t, owner)).toHaveLength(1);
 });
 
+test("moves on from a phone, and a colleague's reply does not take what is typed", async ({
+  page,
+  t,
+}) => {
+  await page.setViewportSize(phone);
+  const owner = await oneShop(t, [poor, { reply: 'Done' }, { reviewer: 'Ben Ito' }]);
+  await owner.allowReplies();
+  await openAs(page, t, owner.api, `/reviews?review=${owner.reviews[0].id}`);
+  await field(page).fill('Half a thought');
+  await expect(shown(page, 'Draft saved.')).toBeVisible();
+  const params = { reviewId: owner.reviews[0].id };
+  await owner.api('PUT /reviews/{reviewId}/reply', { params, body: { text: 'From a colleague.' } });
+  await t.settle();
+  await button(page, 'Send').click();
+  await expect(shown(page, 'From a colleague.')).toBeVisible();
+  await expect(field(page)).toHaveValue('Half a thought');
+  await shots(page, 'colleague');
+
+  await button(page, 'Next unreplied').click();
+  await expect(page.getByRole('heading', { name: 'Ben Ito' })).toBeVisible();
+  await expect(field(page)).toHaveValue('');
+});
+
 test('guards privacy, and replaces an unseen reply only when told to', async ({ page, t }) => {
   const owner = await oneShop(t, [poor], {
     title: 'Bright Dental',

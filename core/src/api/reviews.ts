@@ -124,9 +124,8 @@ const syncSchema = z.object({
 });
 export type ReviewSync = z.output<typeof syncSchema>;
 
-const storable = z.string().regex(/^[^\0]*$/, 'Remove the invisible null character.');
-
-const replyTextSchema = storable
+const replyTextSchema = z
+  .string()
   .trim()
   .min(1, 'Write a reply first.')
   .refine(isWithinReplyLimit, 'Google takes at most 4,096 bytes. Shorten the reply.');
@@ -135,7 +134,7 @@ export const replyFormSchema = z.object({ text: replyTextSchema });
 
 export const replySettingsSchema = z.object({
   tone: z.enum(tones),
-  signOff: storable.trim().max(120, 'Use at most 120 characters.'),
+  signOff: z.string().trim().max(120, 'Use at most 120 characters.'),
   /** A responder's replies wait for a manager. */
   requireApproval: z.boolean(),
 });
@@ -148,7 +147,7 @@ export type SavedReply = z.output<typeof savedReplySchema>;
 const cursorSchema = z
   .string()
   .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([instantSchema, idSchema], 'Use the `next` of an earlier page.'));
+  .pipe(z.tuple([instantSchema.regex(/^[12]/), idSchema], 'Use the `next` of an earlier page.'));
 export type ReviewCursor = z.output<typeof cursorSchema>;
 
 const params = z.object({ reviewId: idSchema });
@@ -207,7 +206,7 @@ export const reviewsApi = defineApi({
   'PUT /reviews/{reviewId}/draft': {
     summary: 'Save a draft, or discard it with empty text',
     ...respond,
-    body: z.object({ text: storable.max(MAX_DRAFT_LENGTH, 'That is too long for a draft.') }),
+    body: z.object({ text: z.string().max(MAX_DRAFT_LENGTH, 'That is too long for a draft.') }),
   },
   'PUT /reviews/{reviewId}/reply': {
     summary: "Send a reply to Google or, where that needs a manager's approval, submit it",

@@ -51,7 +51,7 @@ export const openings: Record<Mood, Record<Tone, string[]>> = {
       'Thank you for the review.',
       'We appreciate the honesty.',
       'Thanks for letting us know.',
-      'Noted, with thanks.',
+      'Thanks for weighing in.',
     ],
   },
   unhappy: {
@@ -67,7 +67,7 @@ export const openings: Record<Mood, Record<Tone, string[]>> = {
       'We are sorry to receive this feedback, and we take it seriously.',
       'We regret to see this review, and appreciate your candor.',
       'Thank you for your review. We take concerns seriously.',
-      'Feedback of this kind receives our full attention.',
+      'We are sorry to read this, and give it our full attention.',
     ],
     brief: [
       'Sorry to hear this.',
@@ -196,7 +196,7 @@ export const healthFarewells = [
   'Kind words mean a lot to the whole team.',
   'Feedback like this encourages all of us.',
   'We’re proud to serve this community.',
-  'It helps others in the community find us.',
+  'Good reviews help others in the community find us.',
   'All the best from everyone here.',
 ];
 

@@ -7,9 +7,11 @@ const anyOf = (words: string) => new RegExp(`\\b(?:${words})\\b`);
 const vocabulary: Record<Topic, Record<'about' | 'good' | 'bad', RegExp>> = {
   waiting: {
     about: anyOf('turnaround|speed'),
-    good: anyOf('quick(?:ly)?|fast|prompt(?:ly)?|on time|punctual|right away|short wait|same.day'),
+    good: anyOf(
+      'quick(?:ly)?|fast|prompt(?:ly)?|on time|punctual|right away|short wait|within the hour|came early|same.day',
+    ),
     bad: anyOf(
-      'wait(?:s|ed|ing)?|slow|(?:hours?|minutes|was|were|ran|running|arrived|up) late|delay(?:s|ed)?|queue|took (?:forever|ages|too long)|behind schedule',
+      'wait(?:s|ed|ing)?|slow|(?:hours?|minutes|was|were|ran|running|arrived|up) late|delay(?:s|ed)?|queue|took (?:forever|ages|too long|over an hour)|behind schedule',
     ),
   },
   price: {
@@ -18,15 +20,15 @@ const vocabulary: Record<Topic, Record<'about' | 'good' | 'bad', RegExp>> = {
       'affordable|inexpensive|bargain|(?:fair|reasonable) (?:price|quote|rate)s?|(?:fairly|reasonably) priced',
     ),
     bad: anyOf(
-      'expensive|overpriced|pricey|overcharg\\w+|rip.?off|hidden (?:fee|charge)s?|charged (?:me |us )?(?:twice|extra|more)|(?:more|higher) than (?:the )?(?:quoted?|estimate)',
+      'expensive|overpriced|pricey|overcharg\\w+|rip.?off|hidden (?:fee|charge)s?|charged (?:me |us )?(?:twice|extra|more)|kept charging|(?:more than|higher than|double|twice) (?:the )?(?:quoted?|estimate|price)',
     ),
   },
   staff: {
     about: anyOf(
-      'staff|team|employees?|reception(?:ist)?|front desk|waiter|waitress|server|barista|manager|crew|service',
+      'staff|team|employees?|reception(?:ist)?|front desk|waiter|waitress|server|barista|stylist|trainers?|mechanics?|technician|manager|crew|service',
     ),
     good: anyOf(
-      'friendly|welcoming|helpful|polite|courteous|attentive|caring|gentle|patiently|professional|knowledgeable|kind(?! of)|warm welcome',
+      'friendly|welcoming|helpful|polite|courteous|attentive|caring|gentle|patiently|so patient|listened|honest|professional|knowledgeable|kind(?! of)|warm welcome',
     ),
     bad: anyOf(
       'rude(?:ly)?|unfriendly|unhelpful|unprofessional|dismissive|ignored|condescending|disrespectful',
@@ -34,7 +36,7 @@ const vocabulary: Record<Topic, Record<'about' | 'good' | 'bad', RegExp>> = {
   },
   cleanliness: {
     about: anyOf('cleanliness|hygiene'),
-    good: anyOf('clean|spotless|tidy|immaculate'),
+    good: anyOf('clean|spotless|cleaned up|tidy|immaculate'),
     bad: anyOf(
       'dirty|filthy|unclean|messy|smelly|sticky|grimy|unhygienic|(?:needs?|do with|use) an? (?:\\w+ )?clean(?:ing)?',
     ),
@@ -45,7 +47,7 @@ const vocabulary: Record<Topic, Record<'about' | 'good' | 'bad', RegExp>> = {
     ),
     good: anyOf('delicious|tasty|fresh|thorough|flawless'),
     bad: anyOf(
-      'bland|stale|soggy|burnt|undercooked|(?:was|were|arrived) cold|sloppy|botched|broken|faulty|uneven',
+      'bland|stale|soggy|burnt|undercooked|(?:was|were|arrived) cold|sloppy|botched|broken|faulty|uneven|patchy|rushed|redone|(?:wrong|out of) order|order wrong',
     ),
   },
 };
@@ -56,7 +58,7 @@ const general = {
   bad: anyOf('bad|poor|terrible|awful|horrible|worst|disappointing|disappointed|mediocre'),
 };
 const IDIOMS =
-  /can(?:'t|not) wait|worth the wait|waiting (?:room|area)|wait ?staff|fast food|(?:could not|couldn't) (?:be|have been) more|(?:can't|cannot) (?:beat|fault)/g;
+  /(?:can|can't|cannot|could|couldn't) wait|(?:to be|in all) honest|worth the wait|waiting (?:room|area)|wait ?staff|fast (?:food|wi-?fi)|(?:could not|couldn't) (?:be|have been) more|(?:can't|cannot) (?:beat|fault)/g;
 const NEGATED = /(?:\b(?:no|not|never|without|hardly|barely|zero)|n't)(?: \w+){0,3} $/;
 
 /** 1 for praise, -1 for a complaint, 0 when the clause holds neither. */

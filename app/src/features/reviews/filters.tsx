@@ -15,6 +15,7 @@ import { DateRangeSheet } from '../../ui/date-range-sheet';
 import { SearchField } from '../../ui/field';
 import { Select } from '../../ui/select';
 import { Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
 import { useReplySettings, useTeam, type Filter } from './queries';
 
 const ratingOptions = [
@@ -126,6 +127,9 @@ export function Filters({
             />
           ))}
         </Row>
+        <Text variant="caption" tone="muted">
+          Days begin and end in UTC.
+        </Text>
       </DateRangeSheet>
     </Row>
   );

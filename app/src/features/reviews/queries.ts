@@ -69,6 +69,19 @@ export const useReview = (reviewId: string) =>
       isSending(data) ? 700 : data?.reply?.state === 'pending' && 15_000,
   });
 
+/** The next review down the inbox that still needs a reply, as far as the inbox has loaded. */
+export function nextUnreplied(current: Review) {
+  const [shown] = queryClient.getQueriesData<Pages>({ ...LISTS, type: 'active' });
+  return reviewsIn(shown?.[1]).find(
+    ({ id, createdAt, reply, draft, removedAt }) =>
+      id !== current.id &&
+      createdAt <= current.createdAt &&
+      !reply &&
+      !removedAt &&
+      (draft?.state ?? 'draft') === 'draft',
+  );
+}
+
 export function showInLists(review: Review) {
   const replaced = (page: ReviewPage) => ({
     ...page,

@@ -1,7 +1,6 @@
 import type { Review, ReviewDetail as Detail } from '@local-seo/core/api/reviews';
-import { hasRole } from '@local-seo/core/roles';
 import Languages from 'lucide-react-native/icons/languages';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { formatDate } from '../../platform/format';
 import { useCan } from '../../platform/session';
@@ -9,54 +8,17 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { QueryView } from '../../ui/query-view';
-import { Select } from '../../ui/select';
 import { SkeletonRows } from '../../ui/skeleton';
 import { Row, Stack } from '../../ui/stack';
 import { Stars } from '../../ui/stars';
 import { Text } from '../../ui/text';
-import { refreshAfterWrite, useWrite } from '../../ui/use-write';
-import { useGroups } from '../locations/queries';
+import { refreshAfterWrite } from '../../ui/use-write';
+import { Assignee } from './assignee';
 import { useDeviceDraft } from './device-drafts';
-import { api, show, showInLists, useReview, useTeam } from './queries';
+import { showInLists, useReview } from './queries';
 import { ReplyCard, UnsentCard } from './reply-card';
 import { ReplyEditor } from './reply-editor';
 import { authorOf } from './wording';
-
-function Assignee({ review }: { review: Review }) {
-  const groups = useGroups().data ?? [];
-  const sees = (groupIds: string[] | null) =>
-    !groupIds ||
-    groups.some(
-      ({ id, locationIds }) => groupIds.includes(id) && locationIds.includes(review.locationId),
-    );
-  const able = useTeam().filter(
-    ({ role, groupIds }) => hasRole(role, 'responder') && sees(groupIds),
-  );
-  const assign = useWrite(
-    (userId: string | null) =>
-      api('PUT /reviews/{reviewId}/assignee', {
-        params: { reviewId: review.id },
-        body: { userId },
-      }),
-    { onSuccess: show },
-  );
-  if (able.length < 2 && !review.assignee) return null;
-  const people = new Map(
-    able.map(({ userId, name, email }) => [userId, name ?? email ?? 'A member']),
-  );
-  if (review.assignee) people.set(review.assignee.userId, review.assignee.name);
-  const options = [...people].map(([value, label]) => ({ value, label }));
-  return (
-    <Select<string | null>
-      filter
-      label="Assigned to"
-      options={[{ value: null, label: 'Unassigned' }, ...options]}
-      value={review.assignee?.userId ?? null}
-      disabled={assign.isPending}
-      onChange={assign.mutate}
-    />
-  );
-}
 
 function ReviewCard({ review, canRespond }: { review: Review; canRespond: boolean }) {
   const [isTranslated, setTranslated] = useState(false);
@@ -104,7 +66,8 @@ function Conversation({ review }: { review: Detail }) {
   const [editing, setEditing] = useState<{ version?: string }>();
   const isSending = draft?.state === 'sending';
   const hasDraft = (typed ?? draft?.text ?? '').trim() !== '';
-  const isWriting = canRespond && !isSending && (hasDraft || !!editing || (!reply && !removedAt));
+  const isUnfinished = !isSending && (hasDraft || (!reply && !removedAt));
+  const isWriting = canRespond && (!!editing || isUnfinished);
 
   useEffect(() => showInLists(review), [review]);
   const wasSending = useRef(isSending);
@@ -153,8 +116,19 @@ function Conversation({ review }: { review: Detail }) {
   );
 }
 
-export const ReviewDetail = ({ reviewId }: { reviewId: string }) => (
+interface Props {
+  reviewId: string;
+  /** Shown below it. */
+  children?: (review: Review) => ReactNode;
+}
+
+export const ReviewDetail = ({ reviewId, children }: Props) => (
   <QueryView query={useReview(reviewId)} skeleton={<SkeletonRows rows={2} height={160} />}>
-    {(review) => <Conversation review={review} />}
+    {(review) => (
+      <>
+        <Conversation review={review} />
+        {children?.(review)}
+      </>
+    )}
   </QueryView>
 );

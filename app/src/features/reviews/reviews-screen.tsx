@@ -6,6 +6,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useState } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 
 import { go, useParams, useSetParams } from '../../navigation/go';
@@ -91,6 +92,12 @@ export function ReviewsScreen() {
     write: true,
     onPress: () => download.mutate(),
   };
+
+  // A desktop's link to an open review also opens it where there is no room beside the list.
+  const [linkedId] = useState(desktop ? undefined : openId);
+  useEffect(() => {
+    if (linkedId) go('Review', { reviewId: linkedId });
+  }, [linkedId]);
 
   const top = (
     <>

@@ -1,3 +1,4 @@
+import type { Selection } from '@local-seo/core/api/common';
 import type {
   Review,
   ReviewCursor,
@@ -31,7 +32,7 @@ import { anyOf } from '../../platform/database/columns';
 import type { Tx } from '../../platform/database/database';
 import { digest } from '../../platform/secrets';
 import { locations } from '../locations/schema';
-import { selectedIds } from '../locations/selection';
+import { isActive, selectedIds } from '../locations/selection';
 import { users } from '../workspaces/schema';
 import { isPresent, isUnanswered, writtenIn } from './figures';
 import { replyAssignments, replyDrafts, reviews } from './schema';
@@ -128,6 +129,21 @@ export async function readReview(tx: Tx, reviewId: string): Promise<ReviewDetail
   return { ...review, recentReplies };
 }
 
+/** The ids are spelled out so that the planner can weigh them; for All, those left out are fewer. */
+async function inSelection(tx: Tx, actor: Actor, selection: Selection) {
+  if (selection.location || selection.group || actor.limits) {
+    const ids = await selectedIds(tx, selection);
+    return ids.length === 1 ? eq(reviews.locationId, ids[0]!) : anyOf(reviews.locationId, ids);
+  }
+  const archived = await tx.select({ id: locations.id }).from(locations).where(not(isActive));
+  return not(
+    anyOf(
+      reviews.locationId,
+      archived.map(({ id }) => id),
+    ),
+  );
+}
+
 function hasStatus(tx: Tx, actor: Actor, status: ReviewStatus | undefined): SQL | undefined {
   // An array is computed first, so the few drafts lead to their reviews and not the other way.
   const isAmong = (ids: SQLWrapper) => sql`${reviews.id} = any(array${ids})`;
@@ -164,11 +180,8 @@ export const listReviews = (
 ) =>
   db.tenant(actor, async (tx): Promise<ReviewPage> => {
     const { ratings, search, after } = filter;
-    const locationIds = await selectedIds(tx, filter);
     const where = and(
-      locationIds.length === 1
-        ? eq(reviews.locationId, locationIds[0]!)
-        : anyOf(reviews.locationId, locationIds),
+      await inSelection(tx, actor, filter),
       writtenIn(filter),
       ratings && inArray(reviews.rating, ratings),
       hasStatus(tx, actor, filter.status),

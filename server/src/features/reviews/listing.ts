@@ -5,7 +5,12 @@ import type { Deps } from '../../deps';
 import { DAY, later, MINUTE } from '../../platform/clock';
 import type { Tx } from '../../platform/database/database';
 import type { GoogleClient } from '../../providers/google/client';
-import { getReview, listReviews, type GoogleReview } from '../../providers/google/reviews';
+import {
+  BATCH_SIZE,
+  getReview,
+  listReviews,
+  type GoogleReview,
+} from '../../providers/google/reviews';
 import { isPresent } from './figures';
 import { reviews, reviewSyncs } from './schema';
 import { lockLocation, markRemoved, settleChanges, storeReviews } from './store';
@@ -42,6 +47,29 @@ const record = ({ db }: Deps, location: Synced, columns: (tx: Tx) => Promise<Syn
       .onConflictDoUpdate({ target: reviewSyncs.locationId, set });
   });
 
+/** A page may leave a review out, so only Google's own "not found" removes one. */
+async function askAboutUnlisted(
+  { db }: Deps,
+  google: GoogleClient,
+  location: Synced,
+  listedAt: Date,
+) {
+  const unlisted = await db.tenant(location, (tx) =>
+    tx
+      .select({ id: reviews.id, googleId: reviews.googleId })
+      .from(reviews)
+      .where(and(presentAt(location), lt(reviews.fetchedAt, listedAt))),
+  );
+  const present: GoogleReview[] = [];
+  const gone: string[] = [];
+  for (const { id, googleId } of unlisted) {
+    const review = await getReview(google, location, googleId);
+    if (review) present.push(review);
+    else gone.push(id);
+  }
+  return { present, gone };
+}
+
 /**
  * Finds what a poll cannot: replies to older reviews, their moderation, and removals. The first
  * page is usually enough; all are read when a refetch is due or Google's count is not ours.
@@ -69,10 +97,10 @@ export async function listLocation(
   );
   let isWhole =
     !sync?.completeAt || later(sync.completeAt, refetchInterval(locationId)) < startedAt;
-  let total: number | undefined;
+  let total = 0;
   for await (const page of listReviews(google, location, 'updateTime desc')) {
     await store(page.reviews);
-    total ??= page.totalReviewCount;
+    total ||= page.totalReviewCount;
     const last = page.reviews.at(-1);
     const hasCaughtUp = last && +last.updatedAt < +(sync?.polledAt ?? 0);
     isWhole ||= !page.nextPageToken;
@@ -83,31 +111,20 @@ export async function listLocation(
 
   let whole = {};
   if (isWhole) {
-    // A page may leave a review out, so only Google's own "not found" removes one.
-    const unlisted = await read((tx) =>
-      tx
-        .select({ id: reviews.id, googleId: reviews.googleId })
-        .from(reviews)
-        .where(and(presentAt(location), lt(reviews.fetchedAt, startedAt))),
-    );
-    const gone: string[] = [];
-    for (const { id, googleId } of unlisted) {
-      const review = await getReview(google, location, googleId);
-      if (review) await store([review]);
-      else gone.push(id);
-    }
+    const { present, gone } = await askAboutUnlisted(deps, google, location, startedAt);
+    for (const review of present) await store([review]);
     if (gone.length > 0) await read((tx) => markRemoved(deps, tx, location, gone));
 
     // In another order, the reviews that were left out fall on other pages.
     for (const order of ['rating', 'rating desc'] as const) {
-      if (seen.size >= (total ?? 0)) break;
+      if (total <= BATCH_SIZE || seen.size >= total) break;
       for await (const page of listReviews(google, location, order)) {
         await store(page.reviews);
-        if (seen.size >= (total ?? 0)) break;
+        if (seen.size >= total) break;
       }
     }
     if (gone.length > 0 || !sync?.completeAt) changed.add(locationId);
-    whole = { completeAt: startedAt, unlisted: (total ?? 0) - (await countStored()) };
+    whole = { completeAt: startedAt, unlisted: total - (await countStored()) };
   }
 
   await record(deps, location, async (tx) => ({
