@@ -12,7 +12,7 @@ import { findPatientWording } from './health';
 import { findName, nameWords } from './names';
 import { endOf, replaceSpans, type Span } from './words';
 
-export const MAX_SUGGESTION_LENGTH = 1000;
+const MAX_SUGGESTION_LENGTH = 1000;
 
 export interface PrivacyContext {
   author: string | null;

@@ -1,5 +1,5 @@
 import { daySchema } from '@local-seo/core/api/common';
-import { dayOf } from '@local-seo/core/days';
+import { dayOf, type Day } from '@local-seo/core/days';
 import { presetDays, rangeEndingOn } from '@local-seo/core/periods';
 import { reviewStatuses } from '@local-seo/core/reviews/reply';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -61,10 +61,10 @@ export function Filters({
 }: Pick<ReturnType<typeof useFilters>, 'filter' | 'range'>) {
   const { search = '' } = useParams('Reviews');
   const setParams = useSetParams('Reviews');
-  const [isPicking, setPicking] = useState(false);
+  /** Today, for as long as the calendar is open. */
+  const [today, setToday] = useState<Day>();
   const hasTeam = useTeam().length > 0;
   const { requireApproval } = useReplySettings();
-  const today = dayOf(new Date());
   const statusOptions = [
     { value: undefined, label: 'All reviews' },
     { value: 'unreplied', label: 'Unreplied' },
@@ -77,7 +77,7 @@ export function Filters({
 
   function pick(next: typeof range) {
     setParams({ since: next?.from, until: next?.to });
-    setPicking(false);
+    setToday(undefined);
   }
 
   return (
@@ -108,29 +108,31 @@ export function Filters({
         label={range ? formatRange(range) : 'Date'}
         selected={!!range}
         trailingIcon={ChevronDown}
-        onPress={() => setPicking(true)}
+        onPress={() => setToday(dayOf(new Date()))}
       />
-      <DateRangeSheet
-        open={isPicking}
-        onClose={() => setPicking(false)}
-        value={range}
-        onChange={pick}
-        latest={today}
-      >
-        <Row wrap>
-          <Chip label="Any date" selected={!range} onPress={() => pick(undefined)} />
-          {presetDays.map((days) => (
-            <Chip
-              key={days}
-              label={`${days} days`}
-              onPress={() => pick(rangeEndingOn(today, days))}
-            />
-          ))}
-        </Row>
-        <Text variant="caption" tone="muted">
-          Days begin and end in UTC.
-        </Text>
-      </DateRangeSheet>
+      {today && (
+        <DateRangeSheet
+          open
+          onClose={() => setToday(undefined)}
+          value={range}
+          onChange={pick}
+          latest={today}
+        >
+          <Row wrap>
+            <Chip label="Any date" selected={!range} onPress={() => pick(undefined)} />
+            {presetDays.map((days) => (
+              <Chip
+                key={days}
+                label={`${days} days`}
+                onPress={() => pick(rangeEndingOn(today, days))}
+              />
+            ))}
+          </Row>
+          <Text variant="caption" tone="muted">
+            Days begin and end in UTC.
+          </Text>
+        </DateRangeSheet>
+      )}
     </Row>
   );
 }

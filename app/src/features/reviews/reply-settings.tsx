@@ -26,8 +26,12 @@ const toneOptions = [
 
 const sample = {
   business: { name: '', phone: null, website: null, isHealth: false },
-  ...{ rating: 5, text: 'Friendly staff.', translation: null, author: null },
-  ...{ signOff: '', avoid: [] },
+  rating: 5,
+  text: 'Friendly staff.',
+  translation: null,
+  author: null,
+  signOff: '',
+  avoid: [],
 };
 
 function SettingsForm({ saved }: { saved: ReplySettings }) {
