@@ -17,7 +17,7 @@ import { googleFor } from '../connections/access';
 import { locations } from '../locations/schema';
 import { recordActivity } from '../workspaces/activity';
 import { reviewsChanged } from './events';
-import { versionOf } from './inbox';
+import { versionOf } from './read';
 import { replyDrafts, reviews } from './schema';
 import { lockLocation, settleChanges, storeReviews, type Place } from './store';
 import { makeListingsDue } from './sync';

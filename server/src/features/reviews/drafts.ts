@@ -8,7 +8,7 @@ import type { Actor } from '../../platform/actor';
 import type { Tx } from '../../platform/database/database';
 import { actorOf } from '../auth/authenticate';
 import { recordActivity } from '../workspaces/activity';
-import { readReview } from './inbox';
+import { readReview } from './read';
 import { replyAssignments, replyDrafts, reviews } from './schema';
 import { lockLocation } from './store';
 

@@ -6,9 +6,10 @@ import { deliverReply, failStalledReplies } from './delivery';
 import { assignReply, returnToWriter, saveDraft } from './drafts';
 import { sendReplyJob, syncReviewsJob } from './events';
 import { exportReviews } from './export';
-import { listReviews, readReview } from './inbox';
+import { listReviews } from './inbox';
 import { listReviewLinks } from './links';
 import { purgeLocations, purgeStaleReviews } from './purge';
+import { readReview } from './read';
 import { removeReply, sendReply } from './replies';
 import {
   changeReplySettings,

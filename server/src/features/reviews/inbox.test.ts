@@ -111,6 +111,19 @@ describe('the inbox', () => {
     expect(await visible({ groupIds: [], locationIds: [] })).toBe(0);
   });
 
+  it('finds an old review behind thousands of newer ones', async () => {
+    const reviews = [{ reviewer: 'Al', rating: 2, comment: 'Needles', createTime: at('01-05') }];
+    const { api, workspaceId, locations } = await onboardWithReviews(t, [{ reviews }]);
+    await t.query(
+      `insert into reviews (id, workspace_id, location_id, google_id, created_at, updated_at, fetched_at, rating, words)
+       select gen_random_uuid(), $1, $2, 'newer', $3, $3, $3, 2, '' from generate_series(1, 3000)`,
+      [workspaceId, locations[0].id, at('06-01')],
+    );
+    const query = { search: 'needle', ratings: '1,2', status: 'unreplied', to: '2026-06-02' };
+    expect(await authors(query, api)).toBe('Al');
+    expect(await authors({ search: 'wait' }, api)).toBe('');
+  });
+
   it('drops an archived or deleted location', async () => {
     const { api, locations } = await onboardWithReviews(
       t,

@@ -15,7 +15,7 @@ import { members, users } from '../workspaces/schema';
 import { readTarget, storeOne } from './delivery';
 import { holdReview, refuseWhileSending, writeDraft } from './drafts';
 import { sendReplyJob } from './events';
-import { nameOf, readReview, versionOf } from './inbox';
+import { nameOf, readReview, versionOf } from './read';
 import { readReplySettings } from './settings';
 
 const MANAGERS_NAMED = 3;

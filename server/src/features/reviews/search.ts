@@ -54,7 +54,8 @@ export const newestFirst = [desc(reviews.createdAt), desc(reviews.id)];
 
 /**
  * The ids of the newest matches. The index must fetch every match to sort them, which is slow for
- * a common word; but a common word fills the page from the newest reviews alone.
+ * a common word; but a common word fills the page from the newest reviews alone, and a narrow
+ * filter leaves no others.
  */
 export async function searchIds(tx: Tx, search: Search, where: SQL | undefined, limit: number) {
   const newest = tx
@@ -63,16 +64,17 @@ export async function searchIds(tx: Tx, search: Search, where: SQL | undefined, 
     .where(where)
     .orderBy(...newestFirst)
     .limit(NEWEST);
-  const page = sql`order by created_at desc, id desc limit ${limit}`;
-  let found = await tx.execute<{ id: string }>(
-    sql`select id from ${newest} newest where ${matches(search)} ${page}`,
-  );
-  if (found.rows.length < limit) {
-    found = await tx.execute<{ id: string }>(sql`
-      with matching as materialized (
-        select id, created_at from searchable_reviews reviews where ${and(where, matches(search))}
-      )
-      select id from matching ${page}`);
-  }
-  return found.rows.map(({ id }) => id);
+  const { rows } = await tx.execute<{ read: number; ids: string[] | null }>(sql`
+    select count(*)::int as read,
+      (array_agg(id order by created_at desc, id desc) filter (where ${matches(search)}))[1:${limit}] as ids
+    from ${newest} newest`);
+  const ids = rows[0]!.ids ?? [];
+  if (ids.length === limit || rows[0]!.read < NEWEST) return ids;
+
+  const indexed = await tx.execute<{ id: string }>(sql`
+    with matching as materialized (
+      select id, created_at from searchable_reviews reviews where ${and(where, matches(search))}
+    )
+    select id from matching order by created_at desc, id desc limit ${limit}`);
+  return indexed.rows.map(({ id }) => id);
 }

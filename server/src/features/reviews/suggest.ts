@@ -12,7 +12,7 @@ import type { Deps } from '../../deps';
 import type { Actor } from '../../platform/actor';
 import type { Log } from '../../platform/log';
 import type { Llm } from '../../providers/llm/llm';
-import { readReview } from './inbox';
+import { readReview } from './read';
 import { readReplySettings } from './settings';
 
 const styles: Record<Tone, string> = {
