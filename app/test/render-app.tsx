@@ -22,7 +22,7 @@ export const sampleMe = {
   workspaces: [workspace],
 };
 
-export const sampleLocation = (number: number, title = `Branch ${number}`) => ({
+const sampleLocation = (number: number, title = `Branch ${number}`) => ({
   id: idOf(number),
   title,
   storeCode: null,

@@ -1,8 +1,8 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { Divider, Row, Stack } from './stack';
-import { Text } from './text';
+import { Heading } from './heading';
+import { Divider, Row } from './stack';
 import { useColors } from './theme';
 import { radius } from './tokens';
 import { Touchable } from './touchable';
@@ -27,16 +27,7 @@ export function Card({ title, subtitle, action, flush, onPress, style, children,
   ];
   const header = title && (
     <Row wrap justify="space-between" style={flush && { padding: 16 }}>
-      <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 140 }}>
-        <Text variant="section" heading={2}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="label" tone="muted">
-            {subtitle}
-          </Text>
-        )}
-      </Stack>
+      <Heading level={2} title={title} subtitle={subtitle} />
       {action && <View style={{ marginVertical: -8, maxWidth: '100%' }}>{action}</View>}
     </Row>
   );

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 
 import { queryClient } from '../platform/query-cache';
+import { Heading } from './heading';
 import { Row, Stack } from './stack';
-import { Text } from './text';
 import { useColors, useLayout } from './theme';
 
 interface Props {
@@ -46,18 +46,7 @@ export function Screen(props: Props) {
     <Stack gap={16} grow={!scroll} style={[column, { padding: gutter }]}>
       {(!!title || !!subtitle || !!actions) && (
         <Row wrap gap={12} justify="space-between">
-          <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 140 }}>
-            {!!title && (
-              <Text variant="title" heading={1}>
-                {title}
-              </Text>
-            )}
-            {!!subtitle && (
-              <Text variant="label" tone="muted">
-                {subtitle}
-              </Text>
-            )}
-          </Stack>
+          <Heading level={1} title={title} subtitle={subtitle} />
           {!!actions && (
             <Row wrap style={{ maxWidth: '100%' }}>
               {actions}

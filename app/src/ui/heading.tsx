@@ -1,0 +1,25 @@
+import { Stack } from './stack';
+import { Text } from './text';
+
+interface Props {
+  /** 1 for a screen, 2 for a card. */
+  level: 1 | 2;
+  title?: string;
+  subtitle?: string;
+}
+
+/** For a wrapping row, whose actions drop below it when room is short. */
+export const Heading = ({ level, title, subtitle }: Props) => (
+  <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 140 }}>
+    {!!title && (
+      <Text variant={level === 1 ? 'title' : 'section'} heading={level}>
+        {title}
+      </Text>
+    )}
+    {!!subtitle && (
+      <Text variant="label" tone="muted">
+        {subtitle}
+      </Text>
+    )}
+  </Stack>
+);
