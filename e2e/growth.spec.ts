@@ -44,7 +44,7 @@ async function payAndOpenOrder(page: Page, t) {
   await expect(page.getByText('Payment received')).toBeVisible();
   const orderId = /checkout\/([\w-]+)/.exec(page.url())![1];
   await t.settle();
-  await button(page, 'See the progress').click();
+  await button(page, 'See the work').click();
 
   const staff = await page.context().newPage();
   await openBackOffice(staff, t);
