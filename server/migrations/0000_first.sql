@@ -425,6 +425,53 @@ CREATE TABLE "metric_syncs" (
 );
 --> statement-breakpoint
 ALTER TABLE "metric_syncs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "report_brands" (
+	"workspace_id" uuid PRIMARY KEY NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"color" text DEFAULT '#2453D6' NOT NULL,
+	"logo" text
+);
+--> statement-breakpoint
+ALTER TABLE "report_brands" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "report_emails" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"location_id" uuid,
+	"group_id" uuid,
+	"token_sealed" text NOT NULL,
+	"token_digest" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"address" text NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"last_sent_at" timestamp (3) with time zone,
+	"problem" text,
+	CONSTRAINT "report_emails_tokenDigest_unique" UNIQUE("token_digest")
+);
+--> statement-breakpoint
+ALTER TABLE "report_emails" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "report_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"location_id" uuid,
+	"group_id" uuid,
+	"token_sealed" text NOT NULL,
+	"token_digest" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"from_day" date,
+	"to_day" date,
+	"days" integer,
+	"compare" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"last_opened_at" timestamp (3) with time zone,
+	CONSTRAINT "report_links_tokenDigest_unique" UNIQUE("token_digest"),
+	CONSTRAINT "report_links_one_client" CHECK (num_nonnulls(location_id, group_id) = 1)
+);
+--> statement-breakpoint
+ALTER TABLE "report_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "reply_assignments" (
 	"review_id" uuid PRIMARY KEY NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -730,6 +777,17 @@ ALTER TABLE "metric_histories" ADD CONSTRAINT "metric_histories_location_id_loca
 ALTER TABLE "metric_histories" ADD CONSTRAINT "metric_histories_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "metric_syncs" ADD CONSTRAINT "metric_syncs_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "metric_syncs" ADD CONSTRAINT "metric_syncs_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_brands" ADD CONSTRAINT "report_brands_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_emails" ADD CONSTRAINT "report_emails_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_emails" ADD CONSTRAINT "report_emails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_emails" ADD CONSTRAINT "report_emails_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_emails" ADD CONSTRAINT "report_emails_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_emails" ADD CONSTRAINT "report_emails_member" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."members"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_links" ADD CONSTRAINT "report_links_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_links" ADD CONSTRAINT "report_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_links" ADD CONSTRAINT "report_links_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_links" ADD CONSTRAINT "report_links_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_links" ADD CONSTRAINT "report_links_member" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."members"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reply_assignments" ADD CONSTRAINT "reply_assignments_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reply_assignments" ADD CONSTRAINT "reply_assignments_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reply_assignments" ADD CONSTRAINT "reply_assignments_member" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."members"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -796,6 +854,9 @@ CREATE INDEX "payments_checkout_id_index" ON "payments" USING btree ("checkout_i
 CREATE INDEX "refunds_payment_ref_index" ON "refunds" USING btree ("payment_ref");--> statement-breakpoint
 CREATE INDEX "metric_histories_workspace_id_index" ON "metric_histories" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "metric_syncs_workspace_id_index" ON "metric_syncs" USING btree ("workspace_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "report_emails_once" ON "report_emails" USING btree ("workspace_id","address","kind",coalesce(location_id, group_id, user_id));--> statement-breakpoint
+CREATE INDEX "report_emails_due_at_index" ON "report_emails" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "report_links_workspace_id_index" ON "report_links" USING btree ("workspace_id");--> statement-breakpoint
 CREATE INDEX "reply_assignments_workspace_id_user_id_index" ON "reply_assignments" USING btree ("workspace_id","user_id");--> statement-breakpoint
 CREATE INDEX "reply_assignments_location_id_index" ON "reply_assignments" USING btree ("location_id");--> statement-breakpoint
 CREATE INDEX "reply_drafts_workspace_id_index" ON "reply_drafts" USING btree ("workspace_id");--> statement-breakpoint
@@ -846,6 +907,11 @@ CREATE POLICY "read" ON "prices" AS PERMISSIVE FOR SELECT TO "local_seo_tenant" 
 CREATE POLICY "tenant" ON "refunds" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (payment_ref in (select ref from payments));--> statement-breakpoint
 CREATE POLICY "tenant" ON "metric_histories" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "metric_syncs" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "report_brands" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "tenant" ON "report_emails" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and (location_id is null or ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))))
+      and (group_id is null or ((select nullif(current_setting('app.locations', true), '') is null) or group_id in (select unnest(nullif(current_setting('app.groups', true), '')::uuid[])))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "report_links" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and (location_id is null or ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))))
+      and (group_id is null or ((select nullif(current_setting('app.locations', true), '') is null) or group_id in (select unnest(nullif(current_setting('app.groups', true), '')::uuid[])))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "reply_assignments" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "reply_drafts" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "reply_settings" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
