@@ -12,7 +12,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { messageOf } from '../../platform/api';
+import { hasCode, messageOf } from '../../platform/api';
 import { formatNumber } from '../../platform/format';
 import { useOnline } from '../../platform/online';
 import { useCan } from '../../platform/session';
@@ -83,9 +83,11 @@ export function ReplyEditor(props: EditorProps) {
   });
 
   const copy = { label: 'Copy reply', icon: Copy, onPress: () => copyText(text.trim(), 'Reply') };
-  const failure = form.failure
-    ? messageOf(form.failure)
-    : draft?.failure && failureMessages[draft.failure];
+  const cause = hasCode(form.failure, 'reply_would_overwrite') ? 'unseenReply' : draft?.failure;
+  const failure =
+    form.failure && cause !== 'unseenReply'
+      ? messageOf(form.failure)
+      : cause && failureMessages[cause];
   const bytes = replyBytes(text);
 
   function hint() {
