@@ -8,7 +8,7 @@ import { reviews, reviewSyncs, reviewTotals } from './schema';
 
 const REPLY_RATE_WEEKS = 26;
 const POOR_RATING = 2;
-const POOR_FOR_DAYS = 30;
+export const POOR_FOR_DAYS = 30;
 
 export const isPresent = isNull(reviews.removedAt);
 export const isUnanswered = isNull(reviews.answeredAt);
