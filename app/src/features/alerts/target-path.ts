@@ -10,7 +10,7 @@ export function pathOf(target: AlertTarget) {
     case 'order':
       return `/orders/${target.orderId}`;
     case 'profile':
-      return `/?location=${target.locationId}`;
+      return `/profile-watch?location=${target.locationId}`;
     case 'metric': {
       const { metric, locationId, range } = target;
       return `/metrics/${metric}?location=${locationId}&from=${range.from}&to=${range.to}&compare=previous`;

@@ -8,7 +8,6 @@ import { Card } from '../../ui/card';
 import { Segmented } from '../../ui/choices';
 import { Select } from '../../ui/select';
 import { useLayout } from '../../ui/theme';
-import { LocationBreakdown } from './location-breakdown';
 import { MetricCard } from './metric-card';
 import { PerformancePage } from './performance-page';
 import { TrendChart } from './trend-chart';
@@ -48,7 +47,6 @@ export function DashboardScreen() {
           >
             <TrendChart metric={charted} performance={performance} />
           </Card>
-          {!phone && performance.locations.total > 1 && <LocationBreakdown />}
           <Slot name="dashboardBottom" />
         </>
       )}

@@ -1,5 +1,5 @@
 import type { Breakdown } from '@local-seo/core/api/performance';
-import { cardMetrics, metricLabels, type Metric } from '@local-seo/core/metrics';
+import { metricLabels, type Metric } from '@local-seo/core/metrics';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -41,20 +41,6 @@ const nameColumn = (withDetail: boolean): Column<Row> => ({
   ),
 });
 
-const overviewColumns = cardMetrics.map((metric): Column<Row> => ({
-  key: metric,
-  title: metricLabels[metric],
-  numeric: true,
-  width: 116,
-  sortBy: ({ figures }) => figures[metric].total,
-  cell: ({ figures }) => (
-    <>
-      <Text variant="label">{formatNumber(figures[metric].total)}</Text>
-      <Delta delta={figures[metric].delta} small />
-    </>
-  ),
-}));
-
 function metricColumns(metric: Metric, phone: boolean): Column<Row>[] {
   const count = (key: string, title: string, side: 'total' | 'previous'): Column<Row> => ({
     key,
@@ -78,8 +64,8 @@ function metricColumns(metric: Metric, phone: boolean): Column<Row>[] {
   ];
 }
 
-/** Every selected location's figures: for one metric, or for all four cards. */
-export function LocationBreakdown({ metric }: { metric?: Metric }) {
+/** Every selected location's figures for one metric. */
+export function LocationBreakdown({ metric }: { metric: Metric }) {
   const query = useBreakdown();
   return (
     <QueryView query={query} skeleton={<Skeleton height={240} />}>
@@ -88,7 +74,7 @@ export function LocationBreakdown({ metric }: { metric?: Metric }) {
   );
 }
 
-function BreakdownCard({ breakdown, metric }: { breakdown: Breakdown; metric?: Metric }) {
+function BreakdownCard({ breakdown, metric }: { breakdown: Breakdown; metric: Metric }) {
   const { phone } = useLayout();
   const [search, setSearch] = useState('');
   const known = useLocations().data;
@@ -107,8 +93,8 @@ function BreakdownCard({ breakdown, metric }: { breakdown: Breakdown; metric?: M
         label="By location"
         rows={rows}
         keyOf={(row) => row.id}
-        columns={[nameColumn(!phone), ...(metric ? metricColumns(metric, phone) : overviewColumns)]}
-        initialSort={{ key: metric ?? 'views', descending: true }}
+        columns={[nameColumn(!phone), ...metricColumns(metric, phone)]}
+        initialSort={{ key: metric, descending: true }}
         onRowPress={(row) => select({ location: row.id })}
       />
     );

@@ -23,7 +23,12 @@ export const useBreakdown = () =>
   });
 
 function refetchFigures(cancelRefetch: boolean) {
-  for (const key of ['GET /performance', 'GET /performance/locations']) {
+  for (const key of [
+    'GET /performance',
+    'GET /performance/locations',
+    'GET /answers/locations',
+    'GET /answers/change',
+  ]) {
     void queryClient.invalidateQueries({ queryKey: [key] }, { cancelRefetch });
   }
 }
