@@ -24,7 +24,7 @@ import { locationColumns, type SortSide } from './location-columns';
 type Show = TableQuery['show'];
 
 export const showOptions: { value: Show; label: string; description?: string }[] = [
-  { value: undefined, label: 'Any state' },
+  { value: undefined, label: 'No filter' },
   { value: 'drops', label: 'Unusual drops', description: 'In the newest settled 7 days' },
   { value: 'unanswered', label: 'Unanswered reviews' },
   { value: 'lowRating', label: 'Rated under 4' },
@@ -60,7 +60,7 @@ function Rows({ table, side, onChoose }: RowsProps & { table: LocationTable }) {
   return useMemo(() => {
     if (!rows) return <Skeleton height={240} />;
     if (rows.length === 0)
-      return <EmptyState title="No locations match" message="Try fewer words, or any state." />;
+      return <EmptyState title="No locations match" message="Try fewer words, or no filter." />;
     return (
       <Table
         label="By location"
@@ -112,7 +112,7 @@ export function LocationTableCard({ state, onShow, onChoose }: Props) {
             onChangeText={setTyped}
           />
         </View>
-        <Select filter label="State" options={showOptions} value={show} onChange={onShow} />
+        <Select filter label="Filter" options={showOptions} value={show} onChange={onShow} />
         <Select
           filter
           neutral
@@ -122,7 +122,7 @@ export function LocationTableCard({ state, onShow, onChoose }: Props) {
           onChange={setSide}
         />
       </Row>
-      <View aria-busy={query.isPlaceholderData}>
+      <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && { opacity: 0.5 }}>
         <QueryView query={query} skeleton={<Skeleton height={240} />}>
           {(table) => <Rows table={table} side={side} onChoose={onChoose} />}
         </QueryView>

@@ -77,7 +77,7 @@ function Movers({ data }: { data: SearchTerms }) {
   const { desktop } = useLayout();
   const none = (verb: string) =>
     data.locations.compared > 0
-      ? `No term clearly ${verb} since the month before.`
+      ? `No term clearly ${verb}.`
       : 'There is no earlier month to compare with.';
   return (
     <Grid columns={desktop ? 3 : 1} gap={16}>

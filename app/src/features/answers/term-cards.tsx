@@ -122,7 +122,13 @@ export function BrandCard({ brand, other }: SearchTerms) {
 
 export function MoversCard({ title, terms, none }: { title: string; terms: Term[]; none: string }) {
   return (
-    <Card title={title} role="region" aria-label={title} style={{ flexGrow: 1 }}>
+    <Card
+      title={title}
+      subtitle="Since the month before"
+      role="region"
+      aria-label={title}
+      style={{ flexGrow: 1 }}
+    >
       {terms.length === 0 && (
         <Text variant="label" tone="muted">
           {none}
