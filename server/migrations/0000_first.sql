@@ -79,6 +79,35 @@ CREATE TABLE "push_tokens" (
 	CONSTRAINT "push_tokens_sessionId_unique" UNIQUE("session_id")
 );
 --> statement-breakpoint
+CREATE TABLE "profile_changes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"location_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"edits" json NOT NULL,
+	"noticed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "profile_changes_locationId_key_unique" UNIQUE("location_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "profile_changes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "search_term_syncs" (
+	"location_id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"problem" text
+);
+--> statement-breakpoint
+ALTER TABLE "search_term_syncs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "search_terms" (
+	"location_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	"terms" json NOT NULL,
+	CONSTRAINT "search_terms_location_id_month_pk" PRIMARY KEY("location_id","month")
+);
+--> statement-breakpoint
+ALTER TABLE "search_terms" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "api_tokens" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -733,6 +762,12 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_location_id_locations_id_fk" FOREIGN
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_member" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."members"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_token_push_tokens_token_fk" FOREIGN KEY ("token") REFERENCES "public"."push_tokens"("token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profile_changes" ADD CONSTRAINT "profile_changes_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profile_changes" ADD CONSTRAINT "profile_changes_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_term_syncs" ADD CONSTRAINT "search_term_syncs_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_term_syncs" ADD CONSTRAINT "search_term_syncs_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_terms" ADD CONSTRAINT "search_terms_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_terms" ADD CONSTRAINT "search_terms_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_tokens" ADD CONSTRAINT "api_tokens_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_tokens" ADD CONSTRAINT "api_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_tokens" ADD CONSTRAINT "api_tokens_member" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."members"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -828,6 +863,9 @@ CREATE INDEX "alerts_workspace_id_user_id_position_index" ON "alerts" USING btre
 CREATE INDEX "alerts_location_id_index" ON "alerts" USING btree ("location_id");--> statement-breakpoint
 CREATE INDEX "alerts_push_due_at_index" ON "alerts" USING btree ("push_due_at") WHERE push_due_at is not null;--> statement-breakpoint
 CREATE INDEX "push_tickets_token_index" ON "push_tickets" USING btree ("token");--> statement-breakpoint
+CREATE INDEX "profile_changes_workspace_id_noticed_at_index" ON "profile_changes" USING btree ("workspace_id","noticed_at");--> statement-breakpoint
+CREATE INDEX "search_term_syncs_workspace_id_index" ON "search_term_syncs" USING btree ("workspace_id");--> statement-breakpoint
+CREATE INDEX "search_terms_workspace_id_month_index" ON "search_terms" USING btree ("workspace_id","month");--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "connections_google_sub_index" ON "connections" USING btree ("google_sub");--> statement-breakpoint
@@ -884,6 +922,9 @@ CREATE POLICY "tenant" ON "alert_settings" AS PERMISSIVE FOR ALL TO "local_seo_t
 CREATE POLICY "tenant" ON "alerts" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and case when target->>'type' = 'order'
   then (select nullif(current_setting('app.locations', true), '') is null) or (target->>'orderId')::uuid in (select id from orders)
   else ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))) end);--> statement-breakpoint
+CREATE POLICY "tenant" ON "profile_changes" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "search_term_syncs" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
+CREATE POLICY "tenant" ON "search_terms" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or location_id in (select unnest(nullif(current_setting('app.locations', true), '')::uuid[]))));--> statement-breakpoint
 CREATE POLICY "tenant" ON "api_tokens" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "tenant" ON "connections" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "tenant" ON "cms_connections" AS PERMISSIVE FOR ALL TO "local_seo_tenant" USING (workspace_id = (select nullif(current_setting('app.workspace', true), '')::uuid) and ((select nullif(current_setting('app.locations', true), '') is null) or site_id in (select site_id from site_locations)));--> statement-breakpoint
