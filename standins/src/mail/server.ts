@@ -17,7 +17,7 @@ const refusal = (responseCode: number) => Object.assign(new Error('Refused'), { 
 /** A real SMTP server on loopback that delivers nowhere, and pages that show what it received. */
 export async function startMail(at: ListenOptions = {}) {
   const received: { id: number; recipients: string[]; email: Email }[] = [];
-  const refusals = new Map<string, number>();
+  const refusals = new Map<string, number | null>();
 
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -89,8 +89,7 @@ export async function startMail(at: ListenOptions = {}) {
     receivedBy: (address: string) =>
       received.filter(({ recipients }) => recipients.includes(address)).map(({ email }) => email),
     /** Answers mail for this address with an SMTP error code, until this is called with `null`. */
-    refuse: (address: string, code: number | null) =>
-      void (code ? refusals.set(address, code) : refusals.delete(address)),
+    refuse: (address: string, code: number | null) => void refusals.set(address, code),
     close: () => Promise.all([pages.close(), new Promise<void>((done) => smtp.close(done))]),
   };
 }

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { unzipSync } from 'fflate';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
+import { fixer } from '../../../test/fixes';
+import { orderCitations, paidWork } from '../../../test/growth';
 import { canReadPdfs, pdfText, sampleLogo } from '../../../test/reports';
 import { startTestServer } from '../../../test/server';
 import { addAuditedSite } from '../../../test/sites';
@@ -73,14 +75,27 @@ describe.skipIf(!canReadPdfs)('downloads', () => {
     expect(pdf.includes('/Subtype /Image')).toBe(true);
   });
 
-  it('reports a site’s health only for the locations that it belongs to', async () => {
+  it('reports site health and delivered work to their own client, in their own period', async () => {
     const { api, bakeries, rival } = owner;
-    const site = await addAuditedSite(t, api);
+    const { id: siteId } = await addAuditedSite(t, api);
     const { locationIds } = (await api('GET /groups')).find(({ id }) => id === rival);
-    await api('PATCH /sites/{siteId}', { params: { siteId: site.id }, body: { locationIds } });
-    const textOf = async (group) => pdfText(await api('GET /reports/pdf', { query: { group } }));
-    expect(await textOf(rival)).toContain(`${site.label} ${site.healthScore} `);
-    expect(await textOf(bakeries)).not.toContain('Site health');
+    await api('PATCH /sites/{siteId}', { params: { siteId }, body: { locationIds } });
+    const f = fixer(t, api, siteId);
+    await f.connect({ type: 'other', ...t.website.webhook });
+    await f.fix([await f.find('metaTitle', '/about/')]);
+    const work = await paidWork(t, api, await orderCitations(api, ['Yelp'], { group: rival }));
+    const url = t.publishers.publish('listing', { title: 'Rival Dentist', condition: 'blocked' });
+    await work.update(0, { url, state: 'Live' });
+    await work.update(0, { attested: 'yes' });
+
+    const april = { from: '2027-04-01', to: '2027-04-03' };
+    const textOf = async (query) => pdfText(await api('GET /reports/pdf', { query }));
+    const [text, site] = [await textOf({ ...april, group: rival }), await f.site()];
+    expect(text).toContain(`${site.label} ${site.healthScore} ${site.pagesCrawled} `);
+    expect(text).toContain('Apr 3, 2027 Listing Yelp Rival Dentist');
+    expect(text).toContain('Apr 3, 2027 Website fixes 1 fix, verified');
+    expect(await textOf({ ...march, group: rival })).not.toContain('Work delivered');
+    expect(await textOf({ ...april, group: bakeries })).not.toMatch(/Site health|Work delivered/);
   });
 
   it.each([

@@ -25,7 +25,7 @@ async function compose(deps: Deps, actor: Actor, email: EmailRow, unsubscribeUrl
   const query = { ...selectionOf(email), ...period, compare: 'previous' as const };
   const report = await gatherReport(deps, actor, query);
   if (report.locations.length === 0) return null;
-  const message = writeEmail(report, email.kind, unsubscribeUrl);
+  const message = await writeEmail(report, email.kind, unsubscribeUrl);
   if (email.kind === 'monthly') {
     const { name, content } = await pdfOf(report);
     message.attachments.push({ filename: name, content: Buffer.from(content) });

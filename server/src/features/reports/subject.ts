@@ -10,7 +10,7 @@ import { groups, locations } from '../locations/schema';
 import { selected } from '../locations/selection';
 import type { LinkRow } from './schema';
 
-export const ALL_LOCATIONS = 'All locations';
+const ALL_LOCATIONS = 'All locations';
 
 /** For a query that joins both tables. */
 export const subjectName = sql<string>`coalesce(${locations.title}, ${groups.name}, ${ALL_LOCATIONS})`;

@@ -11,6 +11,11 @@ export interface Run {
 
 const bidi = createBidi();
 const segmenter = new Intl.Segmenter('en');
+const latin = {
+  regular: fontWith('?', familiesFor(''), false)!,
+  bold: fontWith('?', familiesFor(''), true)!,
+};
+/** What those two have, which is nearly all of a report. */
 const PLAIN = /^[ -~·–’−]*$/;
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cc}]/gu;
 /** All of them but the joiners, which take part in shaping. */
@@ -21,10 +26,10 @@ export const graphemesOf = (text: string) => [...segmenter.segment(text)];
 
 /** Left to right, as they are drawn. Within a right-to-left word, the shaper turns the glyphs. */
 export function runsOf(text: string, bold: boolean): Run[] {
-  const order = familiesFor(text);
-  const plain = fontWith('?', order, bold)!;
+  const plain = bold ? latin.bold : latin.regular;
   if (PLAIN.test(text)) return [{ text, font: plain }];
 
+  const order = familiesFor(text);
   const embedding = bidi.getEmbeddingLevels(text);
   const runs: (Run & { index: number; level: number; isOpen: boolean })[] = [];
   for (const { segment, index } of graphemesOf(text)) {

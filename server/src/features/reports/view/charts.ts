@@ -92,7 +92,7 @@ function lineChart(chart: LineChart, { width, height, ink }: Frame): Shape[] {
     color: ink,
     opacity: 0.08,
   }));
-  const pen = { color: ink, width: last > 120 ? 0.8 : 1.5 };
+  const pen = { color: ink, width: last > width / 3 ? 0.8 : 1.5 };
   return [
     ...grid,
     ...dates,

@@ -32,7 +32,7 @@ const Row = ({ label, text, change, detail }: Tile) => (
 );
 
 /** A report's headline figures. Mail programs take only tables and inline styles. */
-export function writeEmail(report: Report, kind: EmailKind, unsubscribeUrl: string | null) {
+export async function writeEmail(report: Report, kind: EmailKind, unsubscribeUrl: string | null) {
   const { brand, title, period, subtitle, sections } = presentReport(report);
   const { fill, onFill } = brandColors(brand.color);
   const { score, reviews, work, fixes, performance } = report;
@@ -110,7 +110,7 @@ export function writeEmail(report: Report, kind: EmailKind, unsubscribeUrl: stri
   return {
     subject,
     text: paragraphs.filter(Boolean).join('\n\n'),
-    html: String(html`<!doctype html>${page}`),
+    html: (await html`<!doctype html>${page}`).toString(),
     attachments,
   };
 }

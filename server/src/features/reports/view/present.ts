@@ -34,7 +34,7 @@ function performanceSection({ performance }: Report): Section {
     };
   });
   const split = `${formatNumber(figures.searchViews.total)} views came from Google Search and ${formatNumber(figures.mapViews.total)} from Google Maps.`;
-  const legend = `The grey line is ${formatRange(performance.comparisonRange)}.`;
+  const legend = 'Grey lines show the earlier period.';
   const hasEarlier = comparisonSeries.values.views.some((value) => value !== null);
   return {
     title,
@@ -43,7 +43,7 @@ function performanceSection({ performance }: Report): Section {
       { kind: 'tiles', tiles },
       { kind: 'charts', charts: [chart('views')], height: 140 },
       { kind: 'charts', charts: cardMetrics.slice(1).map(chart), height: 92 },
-      notes(split, [...figureNotes(performance), ...(hasEarlier ? [legend] : [])].join(' ')),
+      notes(hasEarlier ? `${split} ${legend}` : split, figureNotes(performance).join(' ')),
     ],
   };
 }
@@ -98,7 +98,7 @@ function reviewsSection({ reviews }: Report): Section {
       text: formatNumber(count),
       detail: `${formatNumber(reviews.perWeek)} a week`,
     },
-    { label: 'Their rating', text: stars(average), detail: 'out of 5' },
+    { label: 'Rating in this period', text: stars(average), detail: 'out of 5' },
     {
       label: 'Answered',
       text: replyRate === null ? '–' : `${Math.floor(replyRate)}%`,
@@ -113,7 +113,7 @@ function reviewsSection({ reviews }: Report): Section {
   const ratings: Chart = {
     kind: 'bars',
     title: 'New reviews by rating',
-    top: Math.max(1, ...distribution),
+    top: count,
     bars: distribution.map((value, at) => ({ label: plural(at + 1, 'star'), value })).reverse(),
   };
   const charts: Block[] = count > 0 ? [{ kind: 'charts', charts: [ratings], height: 100 }] : [];
