@@ -86,7 +86,10 @@ test('delivers a branded client report as a PDF, a link and an email @agency', a
   await shots(page, 'reports', { height: 1100 });
   await button(page, 'Actions for The baker').click();
   await button(page, 'Revoke').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Revoke' }).click();
+  await page
+    .getByRole('dialog', { name: /^Revoke/ })
+    .getByRole('button', { name: 'Revoke' })
+    .click();
   await expect(page.getByText('Link revoked')).toBeVisible();
   await client.reload();
   await expect(client.getByText('This link no longer works')).toBeVisible();

@@ -60,27 +60,21 @@ export function EmailsCard() {
   const scheduled = useQuery(api.query('GET /report-emails'));
   const [isOpen, setOpen] = useState(false);
   const schedule = <Button write icon={Plus} label="Schedule" onPress={() => setOpen(true)} />;
+  const subtitle = scheduled.data?.isSetUp
+    ? 'Last month’s PDF on the 5th, or a short digest every Monday.'
+    : 'This server sends no email. Its operator can set that up.';
   return (
-    <QueryView query={scheduled}>
-      {({ isSetUp, emails }) => (
-        <>
-          <Card title="Emails" action={isSetUp && schedule}>
-            <Text tone="muted">
-              {isSetUp
-                ? 'Last month’s PDF on the 5th, or a short digest every Monday.'
-                : 'This server sends no email. Its operator can set that up.'}
-            </Text>
+    <>
+      <QueryView query={scheduled}>
+        {({ isSetUp, emails }) => (
+          <Card flush title="Emails" subtitle={subtitle} action={isSetUp && schedule}>
+            {emails.map((email) => (
+              <EmailRow key={email.id} {...email} />
+            ))}
           </Card>
-          {emails.length > 0 && (
-            <Card flush>
-              {emails.map((email) => (
-                <EmailRow key={email.id} {...email} />
-              ))}
-            </Card>
-          )}
-          {isOpen && <EmailSheet onClose={() => setOpen(false)} />}
-        </>
-      )}
-    </QueryView>
+        )}
+      </QueryView>
+      {isOpen && <EmailSheet onClose={() => setOpen(false)} />}
+    </>
   );
 }

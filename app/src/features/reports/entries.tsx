@@ -24,14 +24,3 @@ export function BrandingRow() {
     </Card>
   );
 }
-
-export const ReportSettings = () => (
-  <Card flush>
-    <ListRow
-      icon={FileText}
-      title="Reports"
-      subtitle="PDFs, client links, emails and branding"
-      onPress={() => go('Reports')}
-    />
-  </Card>
-);

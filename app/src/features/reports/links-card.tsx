@@ -56,36 +56,22 @@ export function LinksCard() {
   const links = useQuery({ ...api.query('GET /report-links'), meta: { persist: false } });
   const chosen = useClient();
   const [isOpen, setOpen] = useState(false);
+  const subtitle = chosen
+    ? `A read-only page about ${chosen.name} alone. It needs no sign-in.`
+    : 'A read-only page for one client. First choose their group or location at the top.';
+  const create = (
+    <Button write icon={Plus} label="New link" disabled={!chosen} onPress={() => setOpen(true)} />
+  );
   return (
     <>
-      <Card
-        title="Client links"
-        action={
-          <Button
-            write
-            icon={Plus}
-            label="New link"
-            disabled={!chosen}
-            onPress={() => setOpen(true)}
-          />
-        }
-      >
-        <Text tone="muted">
-          {chosen
-            ? `A read-only page with the report for ${chosen.name} and nothing else. It needs no sign-in.`
-            : 'A read-only page for one client. To make one, choose their group or location at the top.'}
-        </Text>
-      </Card>
       <QueryView query={links}>
-        {(list) =>
-          list.length > 0 && (
-            <Card flush>
-              {list.map((link) => (
-                <LinkRow key={link.id} {...link} />
-              ))}
-            </Card>
-          )
-        }
+        {(list) => (
+          <Card flush title="Client links" subtitle={subtitle} action={create}>
+            {list.map((link) => (
+              <LinkRow key={link.id} {...link} />
+            ))}
+          </Card>
+        )}
       </QueryView>
       {isOpen && chosen && <LinkSheet {...chosen} onClose={() => setOpen(false)} />}
     </>

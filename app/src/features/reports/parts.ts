@@ -1,10 +1,10 @@
 import type { Parts } from '../../navigation/feature';
 import { BrandingScreen } from './branding-screen';
-import { ReportButton, ReportSettings } from './entries';
+import { ReportButton } from './entries';
 import { ReportsScreen } from './reports-screen';
 import type { reportsScreens } from './screens';
 
 export const reportsParts: Parts<typeof reportsScreens> = {
   screens: { Reports: ReportsScreen, Branding: BrandingScreen },
-  slots: { dashboardAction: ReportButton, settings: ReportSettings },
+  slots: { dashboardAction: ReportButton },
 };

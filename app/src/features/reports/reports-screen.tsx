@@ -34,6 +34,7 @@ function DownloadsCard() {
   });
   const saves = (format: Format) => ({
     write: true,
+    style: { flexGrow: 1 },
     busy: download.isPending && download.variables === format,
     onPress: () => download.mutate(format),
   });

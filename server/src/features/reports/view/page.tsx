@@ -197,7 +197,7 @@ export function reportPageOf(view: ReportView, path: string) {
           <p>{subtitle}</p>
           <div class="actions">
             <a href={`${path}/report.pdf`}>Download PDF</a>
-            <a href={`${path}/figures.csv`}>Daily figures (CSV)</a>
+            <a href={`${path}/figures.csv`}>Daily CSV</a>
           </div>
         </div>
       </header>
