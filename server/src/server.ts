@@ -1,6 +1,7 @@
 import { createApp } from './app';
 import { openDeps, type DepsOptions } from './deps';
 import { features } from './features/all';
+import { onSchedule } from './platform/feature';
 import { createHealth } from './platform/http/health';
 import { listen, type Listener } from './platform/http/listener';
 
@@ -12,7 +13,10 @@ interface ServerOptions extends Omit<DepsOptions, 'localUrl'> {
   schedule?: boolean;
 }
 
-export const jobHandlers = features.flatMap((feature) => feature.jobs ?? []);
+export const jobHandlers = [
+  ...features.flatMap((feature) => feature.jobs ?? []),
+  onSchedule('45 * * * *', 'remove-finished-jobs', ({ queue }) => queue.removeFinished()),
+];
 
 export async function startServer(listener: Listener, options: ServerOptions) {
   const { role, schedule = true } = options;

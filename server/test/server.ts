@@ -129,7 +129,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
     async sweep(...names: string[]) {
       for (const { job, cron, run } of jobHandlers) {
         if (!cron || (names.length > 0 && !names.includes(job.name))) continue;
-        await run(server.deps, {}, { signal: new AbortController().signal, isLastAttempt: true });
+        await run(
+          server.deps,
+          {},
+          { signal: new AbortController().signal, isRetry: false, isLastAttempt: true },
+        );
         await settle();
       }
     },

@@ -62,7 +62,7 @@ export const onSchedule = (
   cron: string,
   name: string,
   run: (deps: Deps) => Promise<unknown>,
-): JobHandler => ({ job: { name, key: () => name }, run, cron });
+): JobHandler => ({ job: { name, key: () => name, retries: 2 }, run, cron });
 
 export interface Feature {
   routes?: Route[];

@@ -21,7 +21,10 @@ export interface Event<Data extends object = object> {
 }
 
 export interface JobRun {
+  /** Aborts when the server is stopping, or another process has taken the job over. */
   signal: AbortSignal;
+  /** An earlier attempt failed or was cut off, and may have done a part of the work. */
+  isRetry: boolean;
   isLastAttempt: boolean;
 }
 

@@ -15,7 +15,23 @@ export interface QueueEntry {
   cron?: string;
 }
 
-const DEFAULT_RETRIES = 8;
+interface EnqueueOptions {
+  delaySeconds?: number;
+  priority?: number;
+}
+
+/** A job that outlasts its retries by this many crashes is taken to be their cause. */
+const MOST_CRASHES = 3;
+
+const policyOf = ({ retries = 8, timeoutSeconds = 900 }: Job) => ({
+  retryLimit: retries,
+  retryDelay: 5,
+  retryBackoff: true,
+  retryDelayMax: 3600,
+  expireInSeconds: timeoutSeconds,
+  heartbeatSeconds: 30,
+  deleteAfterSeconds: 3 * 86_400,
+});
 
 function connection(config: Config, { isEmbedded, pool }: Database): ConstructorOptions {
   if (!isEmbedded) return { connectionString: config.DATABASE_URL, max: 4 };
@@ -52,45 +68,53 @@ export async function openQueue(config: Config, db: Database, log: Log, entries:
     await boss.createQueue(job.name, { policy: job.key ? 'short' : 'standard', notify: true });
   }
 
-  /** Pass the transaction that causes the job, so that both happen or neither. */
-  async function enqueue<Data extends object>(
+  /** Pass the transaction that causes the jobs, so that both happen or neither. */
+  async function enqueueEach<Data extends object>(
+    tx: Tx,
+    job: Job<Data>,
+    list: Data[],
+    { delaySeconds, priority = 0 }: EnqueueOptions = {},
+  ) {
+    if (!names.has(job.name)) throw new Error(`The job ${job.name} has no handler.`);
+    if (list.length === 0) return;
+    const jobs = list.map((data) => {
+      const key = job.key?.(data);
+      const keyed = key && { singletonKey: key, group: { id: key } };
+      return { ...policyOf(job), ...keyed, data, priority, startAfter: delaySeconds };
+    });
+    await boss.insert(job.name, jobs, { db: fromDrizzle(tx, sql) });
+  }
+
+  const enqueue = <Data extends object>(
     tx: Tx,
     job: Job<Data>,
     data: Data,
-    options: { delaySeconds?: number; priority?: number } = {},
-  ) {
-    if (!names.has(job.name)) throw new Error(`The job ${job.name} has no handler.`);
-    const key = job.key?.(data);
-    await boss.send(job.name, data, {
-      db: fromDrizzle(tx, sql),
-      ...(key && { singletonKey: key, group: { id: key } }),
-      startAfter: options.delaySeconds,
-      priority: options.priority ?? 0,
-      retryLimit: job.retries ?? DEFAULT_RETRIES,
-      retryDelay: 5,
-      retryBackoff: true,
-      retryDelayMax: 3600,
-      expireInSeconds: job.timeoutSeconds ?? 900,
-      heartbeatSeconds: 30,
-      deleteAfterSeconds: 3 * 86_400,
-    });
-  }
+    options?: EnqueueOptions,
+  ) => enqueueEach(tx, job, [data], options);
+
+  const running = new Set<AbortController>();
+  let isClosing = false;
 
   async function work(job: Job, run: (data: object, run: JobRun) => Promise<unknown>) {
     const options = { notifyPollingIntervalSeconds: 5, ...(job.key && { groupConcurrency: 1 }) };
     for (let lane = 0; lane < (job.concurrency ?? 1); lane++) {
       const workerId: string = await boss.work<object>(job.name, options, async ([task]) => {
         const { id, data, signal, retryCount } = task!;
+        const closing = new AbortController();
+        running.add(closing);
+        if (isClosing) closing.abort();
         try {
           await run(data, {
-            signal,
-            isLastAttempt: retryCount >= (job.retries ?? DEFAULT_RETRIES),
+            signal: AbortSignal.any([signal, closing.signal]),
+            isRetry: retryCount > 0,
+            isLastAttempt: retryCount >= policyOf(job).retryLimit,
           });
         } catch (err) {
-          log.error({ err, job: job.name, id }, 'job failed');
+          log[isClosing ? 'info' : 'error']({ err, job: job.name, id }, 'job failed');
           // pg-boss stores what is thrown.
           throw describeError(err);
         } finally {
+          running.delete(closing);
           // Otherwise the worker would wait for its next poll before taking another.
           boss.notifyWorker(workerId);
         }
@@ -102,6 +126,7 @@ export async function openQueue(config: Config, db: Database, log: Log, entries:
     /** For listing and retrying failed jobs. */
     boss,
     enqueue,
+    enqueueEach,
     work,
     async publish<Data extends object>(tx: Tx, { event }: Event<Data>, data: Data) {
       for (const entry of entries) if (entry.event === event) await enqueue(tx, entry.job, data);
@@ -116,14 +141,27 @@ export async function openQueue(config: Config, db: Database, log: Log, entries:
     /** No other process can hold the embedded database, so its active jobs died with the last. */
     async reclaimAbandoned() {
       if (!db.isEmbedded) return;
+      await db.pool.query(`update pgboss.job set state = 'failed', completed_on = now(),
+          output = '{"message": "The server died each time that it ran."}'
+        where state = 'active' and retry_count >= retry_limit + ${MOST_CRASHES}`);
       await db.pool.query(`update pgboss.job set state = 'retry' where state = 'active'`);
     },
+    /** Only failed jobs are worth their three days, and every workspace adds 100 finished ones a day. */
+    removeFinished: () =>
+      db.pool.query(
+        `delete from pgboss.job where state = 'completed' and completed_on < now() - interval '1 hour'`,
+      ),
     async schedule() {
       for (const { job, cron } of entries) {
-        if (cron) await boss.schedule(job.name, cron, {}, { retryLimit: 0, missed: 'once' });
+        if (cron) await boss.schedule(job.name, cron, {}, { ...policyOf(job), missed: 'once' });
       }
     },
-    close: () => boss.stop({ timeout: 20_000 }),
+    /** Asks running jobs to end early, and waits a while for those that cannot. */
+    close() {
+      isClosing = true;
+      for (const closing of running) closing.abort();
+      return boss.stop({ timeout: 20_000 });
+    },
   };
 }
 

@@ -55,5 +55,5 @@ export async function enqueueDuePushes({ db, clock, queue }: Deps) {
     .selectDistinct({ workspaceId: alerts.workspaceId })
     .from(alerts)
     .where(lte(alerts.pushDueAt, clock.now()));
-  for (const workspace of due) await queue.enqueue(db.system, pushAlertsJob, workspace);
+  await queue.enqueueEach(db.system, pushAlertsJob, due);
 }

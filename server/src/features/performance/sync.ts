@@ -2,13 +2,14 @@ import { addDays, dayOf } from '@local-seo/core/days';
 import type { GoogleProblem } from '@local-seo/core/google-problems';
 import type { MetricDays } from '@local-seo/core/metric-days';
 import { HISTORY_DAYS, rangeEndingOn } from '@local-seo/core/periods';
-import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, or, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 
 import type { Deps } from '../../deps';
 import { DAY, HOUR, later, MINUTE } from '../../platform/clock';
 import { anyOf } from '../../platform/database/columns';
 import type { Tx } from '../../platform/database/database';
+import type { JobRun } from '../../platform/jobs';
 import type { GoogleClient } from '../../providers/google/client';
 import { GoogleError } from '../../providers/google/errors';
 import { fetchMetrics } from '../../providers/google/performance';
@@ -17,7 +18,7 @@ import { locations } from '../locations/schema';
 import { isActive } from '../locations/selection';
 import { metricsSynced, syncMetricsJob } from './events';
 import { saveHistory } from './history';
-import { metricSyncs } from './schema';
+import { metricHistories, metricSyncs } from './schema';
 
 /** A workspace syncs for one turn, then goes to the back of the queue. */
 const TURN_MS = 10_000;
@@ -75,13 +76,25 @@ const record = (deps: Deps, due: Due, triedAt: Date, outcome: MetricDays | Googl
       .onConflictDoUpdate({ target: metricSyncs.locationId, set });
   });
 
+async function fetchedLately(tx: Tx, now: Date) {
+  const rows = await tx
+    .select({ id: metricHistories.locationId })
+    .from(metricHistories)
+    .where(gt(metricHistories.fetchedAt, later(now, -DAY)));
+  return rows.map(({ id }) => id);
+}
+
 /** Refetches whole histories: that is one request either way, and keeps all of it within 30 days. */
-export async function syncMetrics(deps: Deps, workspace: { workspaceId: string }) {
+export async function syncMetrics(
+  deps: Deps,
+  workspace: { workspaceId: string },
+  { signal, isRetry }: JobRun,
+) {
   const { db, clock, queue, log } = deps;
   const due = await db.tenant(workspace, (tx) => dueLocations(tx, clock.now()));
   const turnEnds = performance.now() + TURN_MS;
   const clients = new Map<string | null, GoogleClient>();
-  const locationIds: string[] = [];
+  const fetched: string[] = [];
   /** Google's verdict on the whole project, which no other location would escape. */
   let refusal: GoogleProblem | undefined;
   let isUnfinished = due.length === TURN_LOCATIONS;
@@ -92,7 +105,7 @@ export async function syncMetrics(deps: Deps, workspace: { workspaceId: string }
     const range = rangeEndingOn(addDays(dayOf(now), -1), HISTORY_DAYS);
     try {
       const days = await fetchMetrics(clients.get(connectionId)!, googleName, range);
-      locationIds.push(locationId);
+      fetched.push(locationId);
       return days;
     } catch (err) {
       log.warn({ err, locationId }, 'metrics not fetched');
@@ -103,13 +116,15 @@ export async function syncMetrics(deps: Deps, workspace: { workspaceId: string }
   }
 
   await pLimit(PARALLEL_REQUESTS).map(due, async (location) => {
-    if (performance.now() > turnEnds) return void (isUnfinished = true);
+    if (performance.now() > turnEnds || signal.aborted) return void (isUnfinished = true);
     const now = clock.now();
     await record(deps, location, now, await fetchOne(location, now));
   });
 
   await db.tenant(workspace, async (tx) => {
     if (isUnfinished) await queue.enqueue(tx, syncMetricsJob, workspace);
+    // An attempt that was cut off never announced what it had stored.
+    const locationIds = isRetry ? await fetchedLately(tx, clock.now()) : fetched;
     if (locationIds.length > 0)
       await queue.publish(tx, metricsSynced, { ...workspace, locationIds });
   });
@@ -130,5 +145,5 @@ export async function enqueueDueSyncs({ db, clock, queue }: Deps) {
     .from(locations)
     .leftJoin(metricSyncs, eq(metricSyncs.locationId, locations.id))
     .where(and(isActive, isDue(clock.now())));
-  for (const workspace of due) await queue.enqueue(db.system, syncMetricsJob, workspace);
+  await queue.enqueueEach(db.system, syncMetricsJob, due);
 }

@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import type { Deps } from '../../deps';
 import { anyOf } from '../../platform/database/columns';
 import type { Tx } from '../../platform/database/database';
+import type { JobRun } from '../../platform/jobs';
 import type { GoogleClient } from '../../providers/google/client';
 import { GoogleError } from '../../providers/google/errors';
 import { BATCH_SIZE } from '../../providers/google/reviews';
@@ -38,7 +39,11 @@ function dueBatches(all: Synced[], now: Date) {
     );
 }
 
-export async function syncReviews(deps: Deps, workspace: { workspaceId: string }) {
+export async function syncReviews(
+  deps: Deps,
+  workspace: { workspaceId: string },
+  { signal, isRetry }: JobRun,
+) {
   const { db, clock, queue, log } = deps;
   const turnEnds = performance.now() + TURN_MS;
   const clients = new Map<string | null, GoogleClient>();
@@ -67,14 +72,17 @@ export async function syncReviews(deps: Deps, workspace: { workspaceId: string }
   // Polls come first and are never put off, so that a long import does not hold up the news.
   const batches = dueBatches(await db.tenant(workspace, syncedLocations), clock.now());
   await pLimit(PARALLEL_REQUESTS).map(batches, async (batch) => {
+    if (signal.aborted) return void (isUnfinished = true);
     const problem = await attempt(batch[0]!, (google) => pollBatch(deps, google, batch, changed));
     if (problem) await recordFailedPoll(deps, batch, problem);
   });
 
   const all = await db.tenant(workspace, syncedLocations);
+  // An attempt that was cut off never announced what it had stored.
+  if (isRetry) for (const { locationId } of all) changed.add(locationId);
   const due = all.filter(({ sync }) => !sync || sync.listDueAt <= clock.now());
   await pLimit(PARALLEL_REQUESTS).map(due, async (location) => {
-    if (performance.now() > turnEnds) return void (isUnfinished = true);
+    if (performance.now() > turnEnds || signal.aborted) return void (isUnfinished = true);
     const problem = await attempt(location, (google) =>
       listLocation(deps, google, location, changed),
     );
@@ -108,5 +116,5 @@ export async function enqueueDueSyncs({ db, clock, queue }: Deps) {
     .from(locations)
     .leftJoin(reviewSyncs, eq(reviewSyncs.locationId, locations.id))
     .where(and(isActive, isVerified, isDue(clock.now())));
-  for (const workspace of due) await queue.enqueue(db.system, syncReviewsJob, workspace);
+  await queue.enqueueEach(db.system, syncReviewsJob, due);
 }
