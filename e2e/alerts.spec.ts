@@ -24,7 +24,7 @@ test(
     const { api } = await t.onboard(email);
     const token = 'ExponentPushToken[phone]';
     await api('PUT /push-token', { body: { token } });
-    await openAs(page, t, api, '/settings');
+    await openAs(page, t, api, '/settings/notifications');
     await expect(page.getByLabel('Swing threshold')).toHaveValue('30');
 
     const others = { calls: 4, directions: 5 };
@@ -85,7 +85,7 @@ test('the inbox filters, marks read and copes with a deleted location', async ({
 
 test('notification settings are saved', async ({ page, t }) => {
   t.google.addUser({ email: 'settings@example.test', locations: [{}] });
-  const { api } = await openOnboarded(page, t, 'settings@example.test', '/settings');
+  const { api } = await openOnboarded(page, t, 'settings@example.test', '/settings/notifications');
   const threshold = page.getByLabel('Swing threshold');
 
   await page.getByRole('switch', { name: /^Orders/ }).click();

@@ -73,7 +73,7 @@ test('a declined card, then a payment whose webhook is lost, end in a receipt', 
   await shots(page, 'order');
 
   await page.goto('/settings');
-  await page.getByRole('button', { name: 'Orders and receipts' }).click();
+  await page.getByRole('button', { name: /^Orders/ }).click();
   await expect(page.getByRole('button', { name: /Authority boost.*Paid/ })).toBeVisible();
   await expectAccessible(page);
   await shots(page, 'orders');

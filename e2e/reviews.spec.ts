@@ -218,12 +218,12 @@ test('a responder reuses a saved reply, and a manager approves it', async ({ pag
   await owner.allowReplies();
   const responder = await t.join(owner.api, 'responder');
   const path = `/reviews?review=${owner.reviews[0].id}`;
-  await openAs(page, t, owner.api, '/settings');
+  await openAs(page, t, owner.api, '/settings/replies');
   await page.getByRole('switch', { name: 'Require approval' }).click();
   await shots(page, 'settings');
   await button(page, 'Save reply settings').click();
   await expect(shown(page, 'Reply settings saved')).toBeVisible();
-  await button(page, 'Saved replies').click();
+  await page.goto('/settings/saved-replies');
   await button(page, 'New saved reply').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Apology');
   await page.getByRole('textbox', { name: 'Text' }).fill('All at {location} are sorry.');

@@ -90,13 +90,14 @@ test('a group is created, totalled, renamed and deleted', async ({ page, t }) =>
 test('a second Google account is added, allowed to reply and disconnected', async ({ page, t }) => {
   t.google.addUser({ email: 'first@example.com', locations });
   t.google.addUser({ email: 'second@example.com', locations: [steadyLocation('East', 8)] });
-  const { api } = await openOnboarded(page, t, 'first@example.com', '/settings');
+  const { api } = await openOnboarded(page, t, 'first@example.com', '/settings/google');
   await press(page, 'Add another Google account');
   await passGoogle(page, 'second@example.com');
   await press(page, 'Import 1 location');
   await expect(total(page, 'calls')).toHaveText('420');
 
   await press(page, 'Settings');
+  await page.getByRole('button', { name: /^Google accounts/ }).click();
   await page.getByRole('switch', { name: 'Allow replies' }).nth(1).click();
   await expect(page.getByText('Allowed since')).toBeVisible();
   expect(await api('GET /connections')).toMatchObject([

@@ -3,6 +3,14 @@
 // React Native sets this, and ECharts relies on it.
 globalThis.self ??= globalThis;
 
+// Hermes lacks these, so code that uses them must fail here too.
+for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat']) {
+  delete Intl[name];
+}
+delete Intl.Segmenter;
+delete Intl.DateTimeFormat.prototype.formatRange;
+delete Array.prototype.toSorted;
+
 // Without Nitro, MMKV keeps its data in memory.
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
 

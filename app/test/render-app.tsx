@@ -78,7 +78,13 @@ export async function renderApp(path = '/', replies = {}, { me = sampleMe } = {}
     'GET /groups': [],
     ...replies,
   });
-  const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  await openApp(path, me);
+  return { requests };
+}
+
+/** The same, with whatever `fetch` is in place. */
+export async function openApp(path, me, { width = 390, fontScale = 1 } = {}) {
+  const size = { width, height: 844, scale: 3, fontScale };
   Dimensions.set({ window: size, screen: size });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`localseo:/${path}`);
   onlineManager.setOnline(true);
@@ -91,5 +97,4 @@ export async function renderApp(path = '/', replies = {}, { me = sampleMe } = {}
   );
   // Long enough for the first replies, and for the chart's code.
   await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
-  return { requests };
 }

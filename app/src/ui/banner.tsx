@@ -10,6 +10,7 @@ import { Row, Stack } from './stack';
 import { Text } from './text';
 import { useColors } from './theme';
 import { radius, tint } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 const icons = {
   accent: Info,
@@ -28,6 +29,7 @@ interface Props {
 
 export function Banner({ tone = 'accent', title, message, action, children }: Props) {
   const color = useColors()[tone];
+  useAnnouncement(tone === 'negative' ? (message ?? title) : undefined);
   return (
     <Row
       wrap

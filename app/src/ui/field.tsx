@@ -9,6 +9,7 @@ import { Stack } from './stack';
 import { Text } from './text';
 import { useColors } from './theme';
 import { radius, TARGET, typeScale } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 interface FieldProps {
   label: string;
@@ -25,6 +26,7 @@ export function Field({
   noteId,
   children,
 }: FieldProps & { noteId?: string; children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <Stack gap={4}>
       <Text variant="label" bold>
@@ -52,6 +54,7 @@ function Input({ style, ...rest }: InputProps) {
   return (
     <TextInput
       placeholderTextColor={colors.muted}
+      autoCorrect={rest.autoCapitalize === 'none' ? false : undefined}
       {...rest}
       style={[
         { fontSize: typeScale.body.fontSize, minHeight: TARGET, padding: 12 },
@@ -73,6 +76,7 @@ export function TextField({ label, hint, error, style, ...rest }: FieldProps & I
         aria-label={label}
         aria-invalid={!!error}
         aria-describedby={(error ?? hint) ? noteId : undefined}
+        accessibilityHint={error ?? hint}
         {...rest}
         style={[!!error && { borderColor: colors.negative }, style]}
       />
@@ -95,7 +99,6 @@ export function SearchField({ label, style, ...rest }: SearchProps) {
         aria-label={label}
         placeholder={label}
         autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="search"
         {...rest}
         style={[{ paddingLeft: 40, paddingRight: TARGET }, style]}

@@ -10,7 +10,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A modal layer, dismissed by a tap beside it, Escape or Android's Back. */
+/** A modal layer, dismissed by a tap beside it, Escape, Android's Back or VoiceOver's scrub. */
 export function Overlay({ label, onDismiss, place, children }: Props) {
   const { top } = useSafeAreaInsets();
   return (
@@ -18,6 +18,7 @@ export function Overlay({ label, onDismiss, place, children }: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
       onRequestClose={onDismiss}
     >
@@ -26,7 +27,11 @@ export function Overlay({ label, onDismiss, place, children }: Props) {
         onResponderRelease={onDismiss}
         style={[StyleSheet.absoluteFill, place !== 'free' && { backgroundColor: '#0E111699' }]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={styles.layer}
+        onAccessibilityEscape={onDismiss}
+      >
         <View style={[styles.layer, styles[place], place !== 'free' && { paddingTop: top + 24 }]}>
           {children}
         </View>

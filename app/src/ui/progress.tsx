@@ -21,11 +21,13 @@ export function ProgressBar({ label, value, max = 100, tone = 'accent' }: Props)
   const colors = useColors();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
-      aria-valuemax={max}
-      aria-valuenow={value}
+      // Phones take only whole numbers here.
+      aria-valuemax={Math.round(max)}
+      aria-valuenow={Math.round(value)}
       style={{
         height: 8,
         borderRadius: radius.pill,

@@ -64,6 +64,7 @@ export function Screen(props: Props) {
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
           refreshControl={
             <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.muted} />
           }

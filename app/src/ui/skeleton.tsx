@@ -13,7 +13,7 @@ export function Skeleton({ height = 20, width }: { height?: number; width?: Dime
 
 export function SkeletonRows({ rows = 3, height = 56 }: { rows?: number; height?: number }) {
   return (
-    <Stack role="progressbar" aria-label="Loading">
+    <Stack accessible role="progressbar" aria-label="Loading">
       {Array.from({ length: rows }, (_, index) => (
         <Skeleton key={index} height={height} />
       ))}

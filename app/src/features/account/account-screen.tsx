@@ -2,7 +2,6 @@ import type { Account } from '@local-seo/core/api/account';
 import Download from 'lucide-react-native/icons/download';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import UserRound from 'lucide-react-native/icons/user-round';
 
 import { go } from '../../navigation/go';
 import { formatRelative } from '../../platform/format';
@@ -20,17 +19,6 @@ import { AppleButton } from './apple-button';
 import { api, useAccount } from './queries';
 
 const providerNames = { google: 'Google', apple: 'Apple' };
-
-export const AccountSettings = () => (
-  <Card flush>
-    <ListRow
-      icon={UserRound}
-      title="Your account"
-      subtitle="Sign-in, devices, export and deletion"
-      onPress={() => go('Account')}
-    />
-  </Card>
-);
 
 export function AccountScreen() {
   const download = useWrite(() => api.download('GET /account/export'), { refresh: false });

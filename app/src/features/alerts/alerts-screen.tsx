@@ -54,7 +54,7 @@ export function AlertsScreen() {
         action={{
           label: 'Choose your alerts',
           variant: 'secondary',
-          onPress: () => go('Settings'),
+          onPress: () => go('Notifications'),
         }}
       />
     );

@@ -117,7 +117,7 @@ describe('the permission', () => {
 
   it('leads from Settings to the device’s settings when it is denied', async () => {
     permit(false, false);
-    await renderApp('/settings');
+    await renderApp('/settings/notifications');
     fireEvent.press(await screen.findByRole('button', { name: 'Open device settings' }));
     expect(Linking.openSettings).toHaveBeenCalled();
   });

@@ -63,7 +63,6 @@ export function ServerSetting({ onChange }: { onChange: (origin: string) => void
           onSubmitEditing={save}
           inputMode="url"
           autoCapitalize="none"
-          autoCorrect={false}
         />
       </Sheet>
     </>

@@ -73,9 +73,3 @@ export function OrdersScreen() {
     </Screen>
   );
 }
-
-export const OrdersSettings = () => (
-  <Card flush>
-    <ListRow icon={Receipt} title="Orders and receipts" onPress={() => go('Orders')} />
-  </Card>
-);

@@ -1,10 +1,9 @@
 import type { Parts } from '../../navigation/feature';
 import { CheckoutScreen } from './checkout-screen';
 import { OrderScreen } from './order-screen';
-import { OrdersScreen, OrdersSettings } from './orders-screen';
+import { OrdersScreen } from './orders-screen';
 import type { ordersScreens } from './screens';
 
 export const ordersParts: Parts<typeof ordersScreens> = {
   screens: { Checkout: CheckoutScreen, Orders: OrdersScreen, Order: OrderScreen },
-  slots: { settings: OrdersSettings },
 };

@@ -1,7 +1,7 @@
 import type { Parts } from '../../navigation/feature';
 import { AskScreen } from './ask-screen';
 import { DraftSync } from './device-drafts';
-import { ReplySettingsCard } from './reply-settings';
+import { ReplySettingsScreen } from './reply-settings';
 import { ReviewScreen } from './review-screen';
 import { ReviewsScreen } from './reviews-screen';
 import { SavedRepliesScreen } from './saved-replies-screen';
@@ -12,7 +12,8 @@ export const reviewsParts: Parts<typeof reviewsScreens> = {
     Reviews: ReviewsScreen,
     Review: ReviewScreen,
     AskForReviews: AskScreen,
+    ReplySettings: ReplySettingsScreen,
     SavedReplies: SavedRepliesScreen,
   },
-  slots: { settings: ReplySettingsCard, root: DraftSync },
+  slots: { root: DraftSync },
 };

@@ -1,19 +1,18 @@
 import { replySettingsSchema, type ReplySettings } from '@local-seo/core/api/reviews';
 import { bundledSuggestion } from '@local-seo/core/reviews/suggester';
 import { useQuery } from '@tanstack/react-query';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 
-import { go } from '../../navigation/go';
 import { useUnsavedGuard } from '../../navigation/use-unsaved-guard';
 import { queryClient } from '../../platform/query-cache';
 import { useCan } from '../../platform/session';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Segmented } from '../../ui/choices';
 import { Field, TextField } from '../../ui/field';
 import { FormError, useForm } from '../../ui/form';
 import { QueryView } from '../../ui/query-view';
-import { Row } from '../../ui/stack';
+import { Screen } from '../../ui/screen';
 import { toast } from '../../ui/toast';
 import { Switch } from '../../ui/toggles';
 import { api, settingsQuery, useTeam } from './queries';
@@ -83,17 +82,22 @@ function SettingsForm({ saved }: { saved: ReplySettings }) {
   );
 }
 
-export function ReplySettingsCard() {
+export function ReplySettingsScreen() {
   const query = useQuery(settingsQuery);
-  if (!useCan('manager', { wholeWorkspace: true })) return null;
+  const canChange = useCan('manager', { wholeWorkspace: true });
   return (
-    <Card title="Review replies">
-      <QueryView query={query}>
-        {(saved) => <SettingsForm key={JSON.stringify(saved)} saved={saved} />}
-      </QueryView>
-      <Row>
-        <Button label="Saved replies" icon={Bookmark} onPress={() => go('SavedReplies')} />
-      </Row>
-    </Card>
+    <Screen narrow>
+      {canChange ? (
+        <QueryView query={query}>
+          {(saved) => (
+            <Card>
+              <SettingsForm key={JSON.stringify(saved)} saved={saved} />
+            </Card>
+          )}
+        </QueryView>
+      ) : (
+        <Banner message="Only a manager of every location can change these settings." />
+      )}
+    </Screen>
   );
 }

@@ -18,5 +18,6 @@ export const reviewsScreens = {
     needs: 'locations',
     follows: 'location',
   }),
+  ReplySettings: screen({ path: 'settings/replies', title: 'Review replies' }),
   SavedReplies: screen({ path: 'settings/saved-replies', title: 'Saved replies' }),
 };

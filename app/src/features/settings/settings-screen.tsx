@@ -1,60 +1,62 @@
-import Folder from 'lucide-react-native/icons/folder';
 import LogOut from 'lucide-react-native/icons/log-out';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import UserRound from 'lucide-react-native/icons/user-round';
 
 import { go } from '../../navigation/go';
+import { screens } from '../../navigation/screens';
 import { Slot } from '../../navigation/slot';
-import { plural } from '../../platform/format';
 import { signOut, useMe } from '../../platform/session';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
 import { useWrite } from '../../ui/use-write';
-import { useGroups, useLocations } from '../locations/queries';
-import { ConnectionsCard } from './connections-card';
+import { useSections } from './sections';
 
 export function SettingsScreen() {
-  const { user, workspace } = useMe();
-  const locations = useLocations().data;
-  const groups = useGroups().data;
+  const { user } = useMe();
+  const sections = useSections();
   const leave = useWrite(signOut, { refresh: false, onSuccess: () => go('Dashboard') });
   return (
     <Screen narrow>
-      <Card
-        title={user.name ?? user.email ?? 'Your account'}
-        subtitle={(user.name !== user.email && user.name && user.email) || undefined}
-        action={
-          <Button
-            write
-            label="Sign out"
-            icon={LogOut}
-            busy={leave.isPending}
-            onPress={() => leave.mutate()}
-          />
-        }
-        style={{ paddingVertical: 24 }}
-      />
-      <Slot name="workspaceSwitcher" />
       <Card flush>
         <ListRow
-          icon={MapPin}
-          title="Locations"
-          subtitle={locations && plural(locations.length, 'active location')}
-          onPress={() => go('Locations')}
-        />
-        <ListRow
-          icon={Folder}
-          title="Groups"
-          subtitle={
-            groups &&
-            (groups.length > 0 ? plural(groups.length, 'group') : 'Total a client, region or brand')
-          }
-          onPress={() => go('Groups')}
+          icon={UserRound}
+          title="Your account"
+          subtitle={[...new Set([user.name, user.email])].filter(Boolean).join(' · ')}
+          onPress={() => go('Account')}
         />
       </Card>
-      {!workspace.limited && <ConnectionsCard />}
-      <Slot name="settings" />
+      <Slot name="workspaceSwitcher" />
+      {Object.entries(sections).map(([title, entries]) => (
+        <Stack key={title} gap={8} style={{ marginTop: 8 }}>
+          <Text variant="label" tone="muted" bold heading={2}>
+            {title}
+          </Text>
+          <Card flush>
+            {entries
+              .filter(({ hidden }) => !hidden)
+              .map(({ screen, icon, about }) => (
+                <ListRow
+                  key={screen}
+                  icon={icon}
+                  title={screens[screen].title}
+                  subtitle={about}
+                  onPress={() => go(screen)}
+                />
+              ))}
+          </Card>
+        </Stack>
+      ))}
+      <Button
+        write
+        label="Sign out"
+        icon={LogOut}
+        busy={leave.isPending}
+        onPress={() => leave.mutate()}
+        style={{ marginTop: 8 }}
+      />
     </Screen>
   );
 }

@@ -5,7 +5,6 @@ import { GroupListButton } from './group-list';
 import { InviteScreen } from './invite-screen';
 import type { teamScreens } from './screens';
 import { TeamScreen } from './team-screen';
-import { TeamSettings } from './team-settings';
 import { WorkspaceSwitcher } from './workspace-switcher';
 
 export const teamParts: Parts<typeof teamScreens> = {
@@ -16,7 +15,6 @@ export const teamParts: Parts<typeof teamScreens> = {
     Invite: InviteScreen,
   },
   slots: {
-    settings: TeamSettings,
     workspaceSwitcher: WorkspaceSwitcher,
     groupEditor: GroupListButton,
   },

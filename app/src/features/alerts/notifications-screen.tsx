@@ -8,7 +8,8 @@ import { Card } from '../../ui/card';
 import { TextField } from '../../ui/field';
 import { FormError, useForm } from '../../ui/form';
 import { QueryView } from '../../ui/query-view';
-import { Divider, Stack } from '../../ui/stack';
+import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
 import { toast } from '../../ui/toast';
 import { Switch } from '../../ui/toggles';
 import { useWrite } from '../../ui/use-write';
@@ -79,20 +80,21 @@ function Threshold({ saved }: { saved: number }) {
   );
 }
 
-export function NotificationSettings() {
+export function NotificationsScreen() {
   const query = useQuery(settingsQuery);
   return (
-    <Card title="Notifications">
+    <Screen narrow>
       <PushStatus />
       <QueryView query={query}>
         {(settings) => (
           <>
-            {alertKinds.map((kind) => (
-              <Toggle key={kind} name={kind} settings={settings} {...wording[kind]} />
-            ))}
+            <Card title="Tell me about">
+              {alertKinds.map((kind) => (
+                <Toggle key={kind} name={kind} settings={settings} {...wording[kind]} />
+              ))}
+            </Card>
             {settings.swing && (
-              <>
-                <Divider />
+              <Card title="What counts as a swing">
                 <Threshold key={settings.swingThresholdPct} saved={settings.swingThresholdPct} />
                 <Toggle
                   name="onlyUnusualSwings"
@@ -100,11 +102,11 @@ export function NotificationSettings() {
                   label="Only unusual swings"
                   description="Leave out those that chance alone could explain, as is common with small numbers"
                 />
-              </>
+              </Card>
             )}
           </>
         )}
       </QueryView>
-    </Card>
+    </Screen>
   );
 }

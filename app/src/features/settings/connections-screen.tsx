@@ -10,6 +10,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { confirm } from '../../ui/confirm';
 import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
 import { Menu } from '../../ui/select';
 import { SkeletonRows } from '../../ui/skeleton';
 import { Divider, Row, Stack } from '../../ui/stack';
@@ -20,12 +21,12 @@ import { useAuthFlow } from '../auth/auth-flow';
 import { useLocations } from '../locations/queries';
 import { api, useConnections } from './queries';
 
-export function ConnectionsCard() {
+export function ConnectionsScreen() {
   const query = useConnections();
   const canManage = useCan('manager');
   const connect = useAuthFlow('google', 'connect', '/import');
   return (
-    <Card title="Google accounts" subtitle="Where your profiles and their data come from.">
+    <Screen narrow subtitle="Where your profiles and their data come from.">
       <QueryView query={query} skeleton={<SkeletonRows rows={2} />}>
         {(connections) => (
           <>
@@ -45,7 +46,7 @@ export function ConnectionsCard() {
           </>
         )}
       </QueryView>
-    </Card>
+    </Screen>
   );
 }
 
@@ -80,8 +81,7 @@ function ConnectionRow({ connection, canManage }: { connection: Connection; canM
   }
 
   return (
-    <Stack>
-      <Divider />
+    <Card>
       <Row>
         <Stack gap={4} grow>
           <Row wrap>
@@ -127,6 +127,7 @@ function ConnectionRow({ connection, canManage }: { connection: Connection; canM
           }
         />
       )}
+      <Divider />
       <Switch
         write
         label="Allow replies"
@@ -139,6 +140,6 @@ function ConnectionRow({ connection, canManage }: { connection: Connection; canM
         value={allow.isPending ? allow.variables : !!repliesAllowedAt}
         onChange={(allowed) => allow.isPending || allow.mutate(allowed)}
       />
-    </Stack>
+    </Card>
   );
 }
