@@ -14,7 +14,7 @@ let sample;
 let refused;
 
 beforeAll(async () => {
-  server = fork('app/test/sample-server.ts', {
+  server = fork('app/test/sample-server.mts', {
     cwd: `${__dirname}/../../..`,
     execArgv: ['--import', 'tsx'],
   });
@@ -42,7 +42,7 @@ beforeEach(() => {
 
 function linkTo(name) {
   const path = screens[name].path.replace(/:(\w+)/g, (_, param) => {
-    if (!sample.params[param]) throw new Error(`Give ${param} a value in test/sample-server.ts.`);
+    if (!sample.params[param]) throw new Error(`Give ${param} a value in test/sample-server.mts.`);
     return sample.params[param];
   });
   return path === '*' ? '/no/such/screen' : `/${path}`;

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { SearchField } from './field';
 import { Stack } from './stack';
 import { Text } from './text';
 import { Checkbox } from './toggles';
+import { VirtualList } from './virtual-list';
 
 export interface MultiSelectItem {
   id: string;
@@ -82,13 +82,10 @@ export function MultiSelect({ noun, items, value, onChange, fill, error }: Multi
         />
         <View style={long ? (fill ? { flex: 1 } : { height: 360 }) : { flexShrink: 1 }}>
           {long ? (
-            <FlashList
+            <VirtualList
               data={shown}
               keyExtractor={(item) => item.id}
               renderItem={({ item }) => renderItem(item)}
-              nestedScrollEnabled
-              keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
               ListEmptyComponent={
                 <EmptyState title={`No ${noun} match`} message="Try fewer words." />
               }

@@ -13,7 +13,7 @@ interface Props {
   actions?: ReactNode;
   /** For forms and prose: 720 wide at most, instead of 1200. */
   narrow?: boolean;
-  /** False when a child scrolls by itself, such as a FlashList. */
+  /** False when a child scrolls by itself, such as a `VirtualList`. */
   scroll?: boolean;
   /** Pull to refresh. By default it refetches what is on screen. */
   onRefresh?: () => Promise<unknown>;
@@ -45,7 +45,7 @@ export function Screen(props: Props) {
   const page = (
     <Stack gap={16} grow={!scroll} style={[column, { padding: gutter }]}>
       {(!!title || !!subtitle || !!actions) && (
-        <Row wrap gap={12} justify="space-between">
+        <Row wrap gap={12} align="flex-start" justify="space-between">
           <Heading level={1} title={title} subtitle={subtitle} />
           {!!actions && (
             <Row wrap style={{ maxWidth: '100%' }}>

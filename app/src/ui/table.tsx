@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { Text } from './text';
 import { useColors, useLayout } from './theme';
 import { TARGET } from './tokens';
 import { Touchable } from './touchable';
+import { VirtualList } from './virtual-list';
 
 export interface Column<T> {
   key: string;
@@ -158,13 +158,10 @@ export function Table<T>({ label, rows, columns: all, keyOf, initialSort, onRowP
           sorted.map((row) => renderRow(row, keyOf(row)))
         ) : (
           <View style={{ height: phone ? 420 : 560 }}>
-            <FlashList
+            <VirtualList
               key={`${sort?.key} ${sort?.descending}`}
               role="rowgroup"
               tabIndex={0}
-              nestedScrollEnabled
-              maintainVisibleContentPosition={{ disabled: true }}
-              drawDistance={80}
               data={sorted}
               keyExtractor={keyOf}
               renderItem={({ item }) => renderRow(item)}

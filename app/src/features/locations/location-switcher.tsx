@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useMemo, useState } from 'react';
@@ -19,6 +18,7 @@ import { Text } from '../../ui/text';
 import { useLayout } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { VirtualList } from '../../ui/virtual-list';
 import { useGroups, useLocations, useSelected } from './queries';
 import { iconOf, switcherEntries, type SwitcherChoice } from './switcher-entries';
 
@@ -127,11 +127,9 @@ function SwitcherList({ onDone }: { onDone: () => void }) {
         />
       </Stack>
       <View style={{ flex: 1 }}>
-        <FlashList
+        <VirtualList
           data={entries}
           getItemType={(entry) => typeof entry}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={<EmptyState title="Nothing matches" message="Try fewer words." />}
           renderItem={({ item }) => {
             if (typeof item === 'string') {

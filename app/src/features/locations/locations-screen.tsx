@@ -1,5 +1,4 @@
 import type { Location } from '@local-seo/core/api/locations';
-import { FlashList } from '@shopify/flash-list';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Plus from 'lucide-react-native/icons/plus';
@@ -24,6 +23,7 @@ import { Menu } from '../../ui/select';
 import { Divider, Row } from '../../ui/stack';
 import { toast } from '../../ui/toast';
 import { useWrite } from '../../ui/use-write';
+import { VirtualList } from '../../ui/virtual-list';
 import { describeLocation, statusLabels } from './location-wording';
 import { api, useAllLocations } from './queries';
 
@@ -78,14 +78,12 @@ export function LocationsScreen() {
             )}
             <Card flush style={long && { flex: 1 }}>
               {long ? (
-                <FlashList
+                <VirtualList
                   data={shown}
                   keyExtractor={({ id }) => id}
                   renderItem={({ item }) => <LocationRow location={item} canManage={canManage} />}
                   ItemSeparatorComponent={Divider}
                   tabIndex={0}
-                  keyboardShouldPersistTaps="handled"
-                  maintainVisibleContentPosition={{ disabled: true }}
                   ListEmptyComponent={
                     <EmptyState title="No locations match" message="Try fewer words." />
                   }

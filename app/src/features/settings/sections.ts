@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import History from 'lucide-react-native/icons/history';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -59,6 +60,7 @@ export function useSections(): Record<string, Entry[]> {
         hidden: !managesAll,
       },
       { screen: 'SavedReplies', icon: Bookmark, about: 'Answers to use again' },
+      { screen: 'Reports', icon: FileText, about: 'PDFs, client links, emails and branding' },
     ],
     Access: [
       {
@@ -69,7 +71,7 @@ export function useSections(): Record<string, Entry[]> {
       {
         screen: 'Activity',
         icon: History,
-        about: 'Who replied, fixed, bought or changed access',
+        about: 'Who did what, and when',
         hidden: !managesAll,
       },
       { screen: 'ApiTokens', icon: KeyRound, about: 'Read your figures from your own tools' },
