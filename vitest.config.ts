@@ -22,6 +22,7 @@ export default defineConfig({
           name: 'unit',
           include: [
             '{core,audit,standins,wordpress-plugin}/**/*.test.ts',
+            'app/test/*.test.ts',
             'server/src/{cli,platform,providers}/**/*.test.ts',
           ],
           testTimeout: 30_000,

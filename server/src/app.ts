@@ -9,6 +9,7 @@ import type { Deps } from './deps';
 import { features } from './features/all';
 import { authenticate } from './features/auth/authenticate';
 import { createApi } from './platform/http/api';
+import { createAppLinks } from './platform/http/app-links';
 import { answerErrors } from './platform/http/errors';
 import { createHealth } from './platform/http/health';
 import { createWebApp } from './platform/http/web-app';
@@ -46,6 +47,7 @@ export function createApp(deps: Deps) {
   });
 
   app.route('/', createHealth(deps.db));
+  app.route('/', createAppLinks(deps.config));
   const routes = features.flatMap((feature) => feature.routes ?? []);
   app.route('/', createApi(deps, routes, authenticate));
   for (const feature of features) feature.mount?.(app, deps);

@@ -36,8 +36,6 @@ export interface SlotProps {
   signIn: object;
   /** At the top of Settings, and of the location switcher. */
   workspaceSwitcher: object;
-  /** Cards in Settings. */
-  settings: object;
   /** Above the group editor's list of locations. */
   groupEditor: { locationIds: string[]; onChange: (locationIds: string[]) => void };
   /** Beside the Dashboard's title. */

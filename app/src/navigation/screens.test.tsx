@@ -23,7 +23,9 @@ beforeAll(async () => {
   });
 }, 600_000);
 
-afterAll(() => new Promise((resolve) => server.once('exit', resolve).disconnect()));
+afterAll(
+  () => server.connected && new Promise((resolve) => server.once('exit', resolve).disconnect()),
+);
 
 // The presets have no working `fetch`.
 beforeEach(() => {

@@ -8,9 +8,16 @@ interface Props {
   subtitle?: string;
 }
 
-/** For a wrapping row, whose actions drop below it when room is short. */
+/** For a wrapping row, whose actions drop below it when room is short: sooner for a long title. */
 export const Heading = ({ level, title, subtitle }: Props) => (
-  <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 140 }}>
+  <Stack
+    gap={4}
+    style={{
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: level === 1 && (title?.length ?? 0) > 12 ? 220 : 140,
+    }}
+  >
     {!!title && (
       <Text variant={level === 1 ? 'title' : 'section'} heading={level}>
         {title}

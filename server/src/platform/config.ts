@@ -26,6 +26,14 @@ const shape = {
   TRUSTED_PROXIES: integerSetting(0, 10).optional(),
   METRICS_PORT: integerSetting(0, 65_535).optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),
+  APP_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERT_SHA256: listSetting(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be SHA-256 fingerprints: AB:CD:…'),
+  ),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 };
 

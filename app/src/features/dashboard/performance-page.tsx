@@ -1,4 +1,5 @@
 import type { Performance } from '@local-seo/core/api/performance';
+import { figureNotes } from '@local-seo/core/figure-notes';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -17,7 +18,6 @@ import { Skeleton } from '../../ui/skeleton';
 import { Grid, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useLayout } from '../../ui/theme';
-import { figureNotes } from './figure-notes';
 import { PeriodControls } from './period-controls';
 import { usePerformance, useRefresh, useSyncStatus } from './queries';
 import { SyncNotices } from './sync-notices';

@@ -91,9 +91,8 @@ export function GrowthScreen() {
   return (
     <Screen
       title="Growth"
-      actions={
-        <Button variant="quiet" icon={Receipt} label="Orders" onPress={() => go('Orders')} />
-      }
+      subtitle="Citations, links and content"
+      actions={<Button icon={Receipt} label="Orders" onPress={() => go('Orders')} />}
     >
       <LastUpdated query={orders} />
       <QueryView query={orders}>

@@ -20,7 +20,11 @@ import { openWork, workLabel } from './work-place';
 
 function Outcome({ order, isChecking }: { order: Order; isChecking: boolean }) {
   if (isPaidFor(order)) {
-    const message = `${orderName(order)} is paid. We will tell you when the work is complete.`;
+    const next =
+      order.state === 'complete'
+        ? 'The work is complete.'
+        : 'We will tell you when the work is complete.';
+    const message = `${orderName(order)} is paid. ${next}`;
     return <Banner tone="positive" title="Payment received" message={message} />;
   }
   if (order.paymentRef) {

@@ -50,7 +50,7 @@ export function IssuesScreen() {
     <Screen
       key={page}
       narrow
-      title={group?.rule.title ?? viewNames[view]}
+      title={group?.rule.title ?? `${viewNames[view]} issues`}
       subtitle={[site?.label, group && viewNames[view], total > 0 && plural(total, 'issue')]
         .filter(Boolean)
         .join(' · ')}

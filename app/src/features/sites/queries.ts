@@ -36,8 +36,12 @@ export function useSite(siteId: string) {
 export const useReport = (siteId: string) =>
   useQuery(api.query('GET /sites/{siteId}/report', { params: { siteId } }));
 
-export const useIssueGroups = (siteId: string, view: IssueView) =>
-  useQuery(api.query('GET /sites/{siteId}/issue-groups', { params: { siteId }, query: { view } }));
+/** Not before the first audit, whose result would then open on "No open issues". */
+export const useIssueGroups = (siteId: string, view: IssueView, isAudited = true) =>
+  useQuery({
+    ...api.query('GET /sites/{siteId}/issue-groups', { params: { siteId }, query: { view } }),
+    enabled: isAudited,
+  });
 
 export const useIgnore = (siteId: string) =>
   useWrite((body: Ignore) => api('POST /sites/{siteId}/ignore', { params: { siteId }, body }));

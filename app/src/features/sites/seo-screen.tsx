@@ -85,7 +85,7 @@ export function SeoScreen() {
   return (
     <Screen
       title="SEO"
-      subtitle={second && plural(query.data?.length ?? 0, 'website')}
+      subtitle={second ? plural(query.data?.length ?? 0, 'website') : 'Audit and fix your website'}
       actions={second && add && <Button write {...add} />}
     >
       <LastUpdated query={query} />

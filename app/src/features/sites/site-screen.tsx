@@ -56,7 +56,7 @@ function SiteActions({ site, onStarted }: { site: Site; onStarted: () => Promise
   const params = { siteId: site.id };
   const canAudit = useCan('manager');
   const canManage = useCanManageSites();
-  const hasFixable = useIssueGroups(site.id, 'open').data?.some(
+  const hasFixable = useIssueGroups(site.id, 'open', !!site.lastCrawlAt).data?.some(
     ({ rule }) => rule.type !== 'other',
   );
   // Also after a refusal, which means that someone else has just started one.
