@@ -3,7 +3,6 @@ import type pg from 'pg';
 import { fromDrizzle, PgBoss, type ConstructorOptions } from 'pg-boss';
 
 import type { Config } from './config';
-import { anyOf } from './database/columns';
 import type { Database, Tx } from './database/database';
 import type { Event, Job, JobRun } from './jobs';
 import { describeError, type Log } from './log';
@@ -131,11 +130,10 @@ export async function openQueue(config: Config, db: Database, log: Log, entries:
     async publish<Data extends object>(tx: Tx, { event }: Event<Data>, data: Data) {
       for (const entry of entries) if (entry.event === event) await enqueue(tx, entry.job, data);
     },
-    /** Drops every job, finished or not, whose data names one of these users or workspaces. */
+    /** Drops every job, finished or not, whose data names one of these ids. */
     async forget(tx: Tx, ids: string[]) {
-      const names = (key: string) => anyOf(sql`data ->> ${key}`, ids);
       await tx.execute(
-        sql`delete from pgboss.job where ${names('workspaceId')} or ${names('userId')}`,
+        sql`delete from pgboss.job where jsonb_path_query_array(data, '$.*') ?| ${sql.param(ids)}::text[]`,
       );
     },
     /** No other process can hold the embedded database, so its active jobs died with the last. */
