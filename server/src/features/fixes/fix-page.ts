@@ -55,7 +55,7 @@ async function advance(run: PageRun, some: FixRow[], step: FixRow['step']) {
 
 /**
  * Takes one page's due fixes as far as they can go. Each step is saved before the next, so after a
- * crash it carries on. Returns how long the CMS asked us to pause.
+ * crash it carries on. The caller stores the outcomes, with `finish`.
  */
 export async function fixPage(deps: Deps, scope: SiteScope, link: Link | undefined, due: FixRow[]) {
   const run = pageRun(deps, scope, due);
@@ -79,5 +79,5 @@ export async function fixPage(deps: Deps, scope: SiteScope, link: Link | undefin
       run.end(fix, afterVerifying(fix, page && liveValues(page, fix), link.cms, deps.clock.now()));
     }
   });
-  return run.finish();
+  return run;
 }

@@ -40,7 +40,10 @@ export function pageRun(deps: Deps, scope: SiteScope, due: FixRow[]) {
       });
     },
 
-    /** Stores the outcomes. Returns how long the CMS asked us to pause. */
+    /** How long the CMS asked us to leave it alone. */
+    pauseMs: () => pauseMs,
+
+    /** Stores the outcomes. */
     async finish() {
       const orderId = due.find(
         (fix) => fix.orderId && outcomes.get(fix)?.state === 'fixed',
@@ -50,7 +53,6 @@ export function pageRun(deps: Deps, scope: SiteScope, due: FixRow[]) {
         const moves = [...outcomes].map(([fix, change]) => ({ which: unchanged(fix), change }));
         await moveEach(deps, tx, scope.siteId, moves);
       });
-      return pauseMs;
     },
   };
 }

@@ -1,4 +1,4 @@
-import { and, arrayOverlaps, asc, eq, isNotNull, lte } from 'drizzle-orm';
+import { and, arrayOverlaps, asc, eq, lte, min, ne } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
 import { later, MINUTE } from '../../platform/clock';
@@ -12,44 +12,65 @@ const TURN_MS = 30_000;
 
 const isDue = ({ clock }: Deps) => lte(fixes.dueAt, clock.now());
 
-/** The due fixes of the page that has waited longest or, if none is due, when one will be. */
-const nextPage = (deps: Deps, scope: SiteScope) =>
-  deps.db.tenant(scope, async (tx) => {
-    const ofSite = eq(fixes.siteId, scope.siteId);
-    const [first] = await tx
-      .select({ pageUrl: fixes.pageUrl, dueAt: fixes.dueAt })
+/** The due fixes of the page that has waited longest. */
+const nextPage = (deps: Deps, scope: SiteScope, exceptUrl = '') =>
+  deps.db.tenant(scope, (tx) => {
+    const isOurs = and(eq(fixes.siteId, scope.siteId), isDue(deps));
+    const longestWaiting = tx
+      .select({ pageUrl: fixes.pageUrl })
       .from(fixes)
-      .where(and(ofSite, isNotNull(fixes.dueAt)))
+      .where(and(isOurs, ne(fixes.pageUrl, exceptUrl)))
       .orderBy(asc(fixes.dueAt))
       .limit(1);
-    if (!first?.dueAt) return null;
-    const onPage = and(ofSite, eq(fixes.pageUrl, first.pageUrl), isDue(deps));
-    return { dueAt: first.dueAt, due: await tx.select().from(fixes).where(onPage) };
+    return tx
+      .select()
+      .from(fixes)
+      .where(and(isOurs, eq(fixes.pageUrl, longestWaiting)));
   });
 
-export async function runFixes(deps: Deps, scope: SiteScope) {
-  const { db, queue, clock } = deps;
+/** Works through due pages for one turn. Returns how long the CMS asked us to pause. */
+async function takeTurn(deps: Deps, scope: SiteScope) {
   const started = performance.now();
-  let next = await nextPage(deps, scope);
-  if (!next) return;
+  let due = await nextPage(deps, scope);
+  if (due.length === 0) return 0;
   const { link } = await openSite(deps, scope, scope.siteId);
+  let run = await fixPage(deps, scope, link, due);
 
-  while (next?.due.length) {
-    if (performance.now() - started > TURN_MS) return wakeFixes(deps, scope);
-    const pauseMs = await fixPage(deps, scope, link, next.due);
-    if (pauseMs > 0) {
-      const dueAt = later(clock.now(), pauseMs);
-      const waiting = and(eq(fixes.siteId, scope.siteId), lte(fixes.dueAt, dueAt));
-      await db.tenant(scope, (tx) => tx.update(fixes).set({ dueAt }).where(waiting));
-    }
-    next = await nextPage(deps, scope);
+  while (run.pauseMs() === 0 && performance.now() - started < TURN_MS) {
+    due = await nextPage(deps, scope, due[0]?.pageUrl);
+    if (due.length === 0) break;
+    // One page's outcome is stored while the site is busy with the next.
+    const work = [fixPage(deps, scope, link, due), run.finish()] as const;
+    await Promise.allSettled(work);
+    [run] = await Promise.all(work);
   }
+  await run.finish();
+  return run.pauseMs();
+}
 
-  // Longer waits are left to the sweep.
-  const waitMs = next ? next.dueAt.getTime() - clock.now().getTime() : Infinity;
-  if (waitMs > 2 * MINUTE) return;
-  const delaySeconds = Math.max(0, Math.ceil(waitMs / 1000));
-  await db.tenant(scope, (tx) => queue.enqueue(tx, wakeFixesJob, scope, { delaySeconds }));
+export async function runFixes(deps: Deps, scope: SiteScope) {
+  const pauseMs = await takeTurn(deps, scope);
+  await deps.db.tenant(scope, async (tx) => {
+    const now = deps.clock.now();
+    const ofSite = eq(fixes.siteId, scope.siteId);
+    if (pauseMs > 0) {
+      const dueAt = later(now, pauseMs);
+      await tx
+        .update(fixes)
+        .set({ dueAt })
+        .where(and(ofSite, lte(fixes.dueAt, dueAt)));
+    }
+    const [next] = await tx
+      .select({ dueAt: min(fixes.dueAt) })
+      .from(fixes)
+      .where(ofSite);
+    const waitMs = next?.dueAt ? next.dueAt.getTime() - now.getTime() : Infinity;
+    if (waitMs <= 0) await deps.queue.enqueue(tx, runFixesJob, scope);
+    // Longer waits are left to the sweep.
+    else if (waitMs <= 2 * MINUTE) {
+      await deps.queue.enqueue(tx, wakeFixesJob, scope, { delaySeconds: Math.ceil(waitMs / 1000) });
+    }
+  });
 }
 
 export const wakeFixes = ({ db, queue }: Deps, scope: SiteScope) =>
