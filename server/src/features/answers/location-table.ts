@@ -5,10 +5,11 @@ import type { LocationSums } from '@local-seo/core/figures';
 import { cardMetrics, metricLabels, type Metric } from '@local-seo/core/metrics';
 import { formatAddress, type PostalAddress, type ProfileStatus } from '@local-seo/core/profile';
 import { totalOf } from '@local-seo/core/score';
-import { eq, sql } from 'drizzle-orm';
+import { and, isNotNull, sql } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
 import { toCsv, type Cell } from '../../platform/csv';
+import { anyOf } from '../../platform/database/columns';
 import type { Tx } from '../../platform/database/database';
 import type { Scope } from '../../platform/database/tenancy';
 import type { Download } from '../../platform/feature';
@@ -23,35 +24,70 @@ import { wordSearch } from './word-search';
 
 const LOW_RATING = 4;
 
+async function loadScores(tx: Tx, ids: string[]) {
+  const rows = await tx
+    .select({
+      id: scores.locationId,
+      newest: sql<[number, number, number] | null>`${scores.signals} -> 0`,
+    })
+    .from(scores)
+    .where(anyOf(scores.locationId, ids));
+  return new Map(
+    rows.map(({ id, newest }) => [
+      id,
+      newest && totalOf({ discovery: newest[0], engagement: newest[1], conversion: newest[2] }),
+    ]),
+  );
+}
+
+/** Leaves out a location whose reviews have not arrived: its counts are unknown, not zero. */
+async function loadReviewCounts(tx: Tx, ids: string[]) {
+  const { locationId: id, count, rated, stars, unanswered } = reviewTotals;
+  const rows = await tx
+    .select({ id, count, rated, stars, unanswered })
+    .from(reviewTotals)
+    .where(anyOf(id, ids));
+  const counts = new Map(rows.map((row) => [row.id, row]));
+  const rest = ids.filter((other) => !counts.has(other));
+  const withNone = await tx
+    .select({ id: reviewSyncs.locationId })
+    .from(reviewSyncs)
+    .where(and(anyOf(reviewSyncs.locationId, rest), isNotNull(reviewSyncs.completeAt)));
+  for (const row of withNone)
+    counts.set(row.id, { ...row, count: 0, rated: 0, stars: 0, unanswered: 0 });
+  return counts;
+}
+
+/** No joins: until a new import has been analysed, the planner makes them quadratic. */
 async function loadStandings(tx: Tx, query: TableQuery, now: Date) {
   const where = await selected(tx, query);
-  const { count, rated, stars, unanswered } = reviewTotals;
   const rows = await tx
     .select({
       id: locations.id,
       storeCode: sql<string | null>`${locations.profile} ->> 'storeCode'`,
       address: sql<PostalAddress | null>`${locations.profile} -> 'address'`,
       status: sql<ProfileStatus>`coalesce(${locations.profile} ->> 'status', 'open')`,
-      signals: sql<[number, number, number] | null>`${scores.signals} -> 0`,
-      hasReviews: sql<boolean>`${reviewSyncs.completeAt} is not null`,
-      reviews: { count, rated, stars, unanswered },
     })
     .from(locations)
-    .leftJoin(scores, eq(scores.locationId, locations.id))
-    .leftJoin(reviewSyncs, eq(reviewSyncs.locationId, locations.id))
-    .leftJoin(reviewTotals, eq(reviewTotals.locationId, locations.id))
     .where(where);
+  const ids = rows.map(({ id }) => id);
+  const scoreOf = await loadScores(tx, ids);
+  const reviewsOf = await loadReviewCounts(tx, ids);
   const drops = query.show === 'drops' ? await loadDrops(tx, where, now) : [];
 
-  const standings = rows.map(({ address, signals, hasReviews, reviews, ...location }) => ({
-    ...location,
-    address: address && formatAddress(address),
-    score:
-      signals && totalOf({ discovery: signals[0], engagement: signals[1], conversion: signals[2] }),
-    rating: reviews?.rated ? Math.round((100 * reviews.stars) / reviews.rated) / 100 : null,
-    reviews: reviews?.count ?? (hasReviews ? 0 : null),
-    unanswered: reviews?.unanswered ?? (hasReviews ? 0 : null),
-  }));
+  const standings = rows.map(({ id, storeCode, address, status }) => {
+    const reviews = reviewsOf.get(id);
+    return {
+      id,
+      storeCode,
+      status,
+      address: address && formatAddress(address),
+      score: scoreOf.get(id) ?? null,
+      rating: reviews?.rated ? Math.round((100 * reviews.stars) / reviews.rated) / 100 : null,
+      reviews: reviews?.count ?? null,
+      unanswered: reviews?.unanswered ?? null,
+    };
+  });
   return { standings, dropped: new Set(drops.map(({ id }) => id)) };
 }
 
