@@ -43,6 +43,15 @@ describe('the start address', () => {
       'check for bots',
       { '/': page('/', { links: ['/a', '/b'] }), '*': { status: 403, body: challenge } },
     ],
+    [
+      'blocked',
+      'asks for a password',
+      {
+        '/': redirect('/password'),
+        '/password': `<title>Acme</title><h1>Opening soon</h1><form method="post" action="/password">
+          <input type="hidden" name="form_type" value="storefront_password" /></form>`,
+      },
+    ],
     ['blocked', '403', { '/': { status: 403 } }],
     ['blocked', 'robots.txt', { '/robots.txt': 'User-agent: *\nDisallow: /', '/': page('/') }],
     [

@@ -30,6 +30,12 @@ function obstacleTo({ start, pages, targets }: Crawl): [AuditOutcome, string] | 
     'blocked',
     `Blocked by the site. ${cause} Allow this crawler in the site’s firewall and robots.txt.`,
   ];
+  if (start.failure === 'password') {
+    return [
+      'blocked',
+      `Blocked by the site. ${start.problem} Google cannot read it either until the password is removed.`,
+    ];
+  }
   if (start.state === 'blocked') return blocked(start.problem);
   if (start.state === 'needsRendering') {
     return ['needsRendering', `Needs rendering. ${start.problem} This audit runs no JavaScript.`];

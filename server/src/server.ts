@@ -11,6 +11,7 @@ interface ServerOptions extends Omit<DepsOptions, 'localUrl'> {
   role: ServerRole;
   /** Off where the caller starts the sweeps itself. */
   schedule?: boolean;
+  warmUp?: boolean;
 }
 
 export const jobHandlers = [
@@ -22,6 +23,9 @@ export async function startServer(listener: Listener, options: ServerOptions) {
   const { role, schedule = true } = options;
   const deps = await openDeps({ ...options, localUrl: listener.url }, jobHandlers);
   const { queue, db } = deps;
+
+  // A live server must not stall at its first payment. Tests and the demo would rather start soon.
+  if (options.warmUp) await deps.square?.warmUp();
 
   if (role !== 'api') {
     await queue.reclaimAbandoned();

@@ -17,6 +17,13 @@ export function isChallenge(facts: PageFacts, html: string, headers: ResponseHea
   return challengeTitle.test(facts.title ?? '') || challengeMarkup.test(html);
 }
 
+/** The forms with which Shopify, and WordPress's Password Protected, close a whole site. */
+const passwordField = /<input\s[^<>]{0,200}=["']?(storefront_password|password_protected_pwd)\b/i;
+
+/** Both redirect to an address that says so, with status 200. */
+export const isPasswordWall = (facts: PageFacts, html: string) =>
+  facts.url.includes('password') && passwordField.test(html);
+
 const notFoundWording = new RegExp(
   `^(${[
     '(error )?404( error| page)?',

@@ -11,7 +11,7 @@ export interface Target {
   state: PageState | 'unasked' | 'queued' | 'asking' | 'file';
   status: number | null;
   problem: string | null;
-  failure: FetchFailure | 'challenge' | 'throttled' | null;
+  failure: FetchFailure | 'challenge' | 'password' | 'throttled' | null;
   redirect: Target | null;
   /** How many redirects led to its discovery. */
   hops: number;

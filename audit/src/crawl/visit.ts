@@ -8,7 +8,7 @@ import { FetchError } from '../http/fetch-error';
 import type { Frontier } from './frontier';
 import type { Reading } from './page';
 import type { PoliteClient } from './polite-client';
-import { isChallenge, isEmptyShell, isSoft404, refreshOf } from './recognise';
+import { isChallenge, isEmptyShell, isPasswordWall, isSoft404, refreshOf } from './recognise';
 import type { Robots } from './robots';
 import { maxHops, type Target } from './target';
 
@@ -72,6 +72,9 @@ function read(target: Target, answer: Fetched, visitor: Visitor) {
   if (isChallenge(facts, html, headers)) {
     target.failure = 'challenge';
     settle(target, 'blocked', 'The site showed a check for bots in place of the page.');
+  } else if (isPasswordWall(facts, html)) {
+    target.failure = 'password';
+    settle(target, 'blocked', 'The site asks for a password in place of the page.');
   } else if (status >= 300) return;
   else if (refresh?.seconds === 0) redirect(target, refresh.url, visitor.frontier);
   else if (isEmptyShell(facts)) {

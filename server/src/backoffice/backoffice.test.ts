@@ -5,6 +5,7 @@ import { startTestServer } from '../../test/server';
 import { addAuditedSite } from '../../test/sites';
 import { createApp } from '../app';
 import { HOUR } from '../platform/clock';
+import { toXlsx } from '../platform/workbook';
 
 let t, api, site, admin;
 beforeAll(async () => {
@@ -27,10 +28,12 @@ function browser(cookies = new Map()) {
     });
     for (const line of response.headers.getSetCookie())
       cookies.set(...line.split(';')[0].split('='));
+    const bytes = Buffer.from(await response.arrayBuffer());
     return {
+      bytes,
       status: response.status,
       to: response.headers.get('location'),
-      text: await response.text(),
+      text: bytes.toString(),
     };
   }
   const post = (path, fields = {}, headers = { origin: t.url }) =>
@@ -199,6 +202,34 @@ test('an import is previewed, and applied whole or not at all', async () => {
   );
   expect((await admin.get('/audit')).text).toContain('Updated 2 lines from a file');
   expect((await admin.get(`/orders?q=Order+${order.number}`)).text).toContain('Refund due');
+});
+
+test('an exported workbook, filled in, is imported through the pages', async () => {
+  const order = await paidOrder();
+  const { bytes } = await admin.get(`${order.path}/export/xlsx`);
+  async function upload(content) {
+    const form = new FormData();
+    form.set('file', new Blob([content]), 'lines.xlsx');
+    return admin.post(`${order.path}/import`, form);
+  }
+  expect((await admin.get(t.url + (await upload(bytes)).to)).text).toContain('nothing to import');
+  expect(await upload(bytes.subarray(0, 200))).toMatchObject({ status: 400 });
+
+  const table = [
+    ['Links, January'],
+    [],
+    ['line', 'DR', 'Provider', 'Rated on'],
+    [`L${order.number}-1`, 41, 'ahrefs', '5 Jan 2026'],
+  ];
+  const preview = t.url + (await upload(await toXlsx(table, [16, 16, 16, 16]))).to;
+  expect((await admin.get(preview)).text).toContain('Import 1 line');
+  await admin.post(preview);
+  const { links } = await api('GET /growth/links');
+  expect(links.find(({ orderId }) => orderId === order.orderId).domainRating).toEqual({
+    rating: 41,
+    provider: 'Ahrefs',
+    day: '2026-01-05',
+  });
 });
 
 test('prices and Buy switches reach the catalogue', async () => {

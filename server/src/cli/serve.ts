@@ -13,7 +13,12 @@ async function serve({ role }: { role: ServerRole }) {
   const config = readConfig(process.env);
   refuseUnsafeSettings(config, process.env, role);
   const listener = await listen(config.HOST, config.PORT);
-  const server = await startServer(listener, { env: process.env, clock: systemClock, role });
+  const server = await startServer(listener, {
+    env: process.env,
+    clock: systemClock,
+    role,
+    warmUp: true,
+  });
   closeOnSignal(server.close);
   console.log(`Local SEO Dashboard is running at ${server.deps.publicUrl}`);
 }

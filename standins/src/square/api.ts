@@ -8,6 +8,8 @@ import { LOCATION_ID, type Till } from './till';
 
 export const ACCESS_TOKEN = 'stand-in-access-token';
 
+const PAGE_SIZE = 100;
+
 const money = z.object({ amount: z.int().positive(), currency: z.string() });
 
 const linkRequest = z.object({
@@ -146,6 +148,16 @@ export function createApi(seller: Seller, till: Till, now: () => Date, origin: (
       // Its webhooks overtake the reply, as they can at Square.
       if (refund.status === 'PENDING') await till.setRefundStatus(refund, behaviour.refundOutcome);
       return reply;
+    })
+    .get('/refunds', (http) => {
+      const { updated_at_begin_time: since = '', cursor = '0' } = http.req.query();
+      const all = seller.refunds.filter(({ updated_at }) => updated_at >= since).reverse();
+      const end = Number(cursor) + PAGE_SIZE;
+      const refunds = all.slice(Number(cursor), end);
+      return http.json({
+        refunds: refunds.length > 0 ? refunds : undefined,
+        cursor: end < all.length ? String(end) : undefined,
+      });
     })
     .get('/refunds/:id', (http) =>
       http.json({ refund: byId(seller.refunds, http.req.param('id')) }),

@@ -34,6 +34,7 @@ export interface Refund {
   amount_money: Money;
   reason?: string;
   created_at: string;
+  updated_at: string;
 }
 
 interface Books {

@@ -79,6 +79,7 @@ export function openTill({ seller, now, origin, notificationUrl }: TillOptions) 
 
   async function setRefundStatus(refund: Refund, status: Refund['status']) {
     refund.status = status;
+    refund.updated_at = now().toISOString();
     await notify('refund', refund);
     const payment = seller.payments.find(({ id }) => id === refund.payment_id)!;
     await setPaymentStatus(payment, payment.status);
@@ -114,6 +115,7 @@ export function openTill({ seller, now, origin, notificationUrl }: TillOptions) 
         amount_money: { ...payment.amount_money, amount },
         reason,
         created_at: now().toISOString(),
+        updated_at: now().toISOString(),
       };
       seller.refunds.push(refund);
       return refund;

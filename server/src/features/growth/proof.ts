@@ -12,6 +12,7 @@ import { DAY, later } from '../../platform/clock';
 import { anyOf } from '../../platform/database/columns';
 import type { JobRun } from '../../platform/jobs';
 import { lockPaidOrder } from '../orders/selling';
+import { lockOrder } from '../orders/state';
 import { proveJob } from './events';
 import { saveLines } from './save-lines';
 import { batches, lines, type Line } from './schema';
@@ -80,10 +81,11 @@ export async function proveWork(deps: Deps, { orderId }: { orderId: string }, { 
   await db.system.transaction(async (tx) => {
     const order = await lockPaidOrder(tx, orderId);
     if (!order) {
-      // It was refunded.
+      // A refund that is only on its way can still be refused and withdrawn.
+      const isOver = (await lockOrder(tx, orderId))?.state === 'refunded';
       await tx
         .update(lines)
-        .set({ dueAt: null })
+        .set({ dueAt: isOver ? null : later(clock.now(), DAY) })
         .where(and(eq(lines.orderId, orderId), isNotNull(lines.dueAt)));
       return;
     }

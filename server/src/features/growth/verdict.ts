@@ -31,6 +31,8 @@ const challenge =
 
 const pageKey = (url: string) => shortAddress(withoutTracking(url)).replace(/\/\?/, '?');
 
+const hostOf = (url: string) => shortAddress(new URL(url).origin);
+
 function judgeListing(facts: PageFacts, { details, country }: Bought): Verdict {
   const findings = readListing(facts, details!, country);
   const same = countSame(findings);
@@ -43,6 +45,10 @@ function judgeListing(facts: PageFacts, { details, country }: Bought): Verdict {
 
 function judgeLink(facts: PageFacts, line: Line): Verdict {
   const target = pageKey(line.targetUrl!);
+  // Such as an article that now redirects to the site, whose menu links to the target.
+  if (hostOf(facts.url) === hostOf(line.targetUrl!)) {
+    return missing('The address leads to the customer’s own site.');
+  }
   const link = facts.links.find(({ url, bare }) => url && !bare && pageKey(url) === target);
   if (!link) return missing('The article does not link to the target page.');
   const wholePage = facts.robots.some((rule) => rule === 'nofollow' || rule === 'none');

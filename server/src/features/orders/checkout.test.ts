@@ -177,6 +177,27 @@ describe('after 30 minutes', () => {
     expect(await order.read()).toMatchObject({ state: 'failed' });
   });
 
+  test('a checkout of another Square account fails, and is asked about for 30 days', async () => {
+    const [restored, forsaken] = [await newOrder(), await newOrder()];
+    const [{ link }] = [await restored.open(), await forsaken.open()];
+    t.square.seller.links.splice(-2);
+    await passMinutes(t, 30);
+    expect(await states(forsaken)).toEqual(['pending', 'failed']);
+
+    t.square.behave({ holdsWebhooks: true });
+    await charge(link);
+    t.square.seller.links.push(link);
+    await passMinutes(t, 2 * 24 * 60);
+    expect(await states(restored)).toEqual(['pending', 'failed', 'paid']);
+
+    const dueAt = async () =>
+      (await t.query('select due_at from checkouts where order_id = $1', [forsaken.orderId]))[0]
+        .due_at;
+    expect(await dueAt()).not.toBeNull();
+    await passMinutes(t, 29 * 24 * 60);
+    expect(await dueAt()).toBeNull();
+  });
+
   test('a payment that completes late moves failed to paid, without its webhook', async () => {
     const order = await newOrder();
     const payment = await charge((await order.open()).link, { status: 'APPROVED' });

@@ -11,6 +11,7 @@ import type { Deps } from '../../deps';
 import type { Actor } from '../../platform/actor';
 import { later, MINUTE } from '../../platform/clock';
 import type { Tx } from '../../platform/database/database';
+import { cmsConnections } from '../fixes/schema';
 import { findSite } from '../sites/lookup';
 import { priceOnSale, squareOf } from './catalogue';
 import { reconcileCheckout } from './reconcile';
@@ -36,6 +37,11 @@ async function checkStillSold(deps: Deps, tx: Tx, order: OrderRow, platform: Buy
   }
   if (order.siteId) await findSite(tx, order.siteId);
   await refuseIfCovered(deps, tx, order);
+  if (order.product !== 'autoFix') return;
+  const works = and(eq(cmsConnections.siteId, order.siteId!), eq(cmsConnections.status, 'ready'));
+  if ((await tx.$count(cmsConnections, works)) === 0) {
+    throw new AppError('conflict', 'This site’s CMS is no longer connected. Connect it, then pay.');
+  }
 }
 
 /** The order's open checkout, or a new one. The order's lock makes a double tap share one. */

@@ -8,14 +8,8 @@ export interface OrderEvent {
   product: Product;
 }
 
-/** Fulfil it, under `lockPaidOrder`. It can follow `orderFailed`, since payments arrive late. */
+/** Fulfil it, under `lockPaidOrder`. The order may have failed before, since payments arrive late. */
 export const orderPaid = defineEvent<OrderEvent>('order-paid');
-
-/** Unpaid after 30 minutes. Keep what was ordered: it can still be paid. */
-export const orderFailed = defineEvent<OrderEvent>('order-failed');
-
-/** Money is going back. When `isFull`, work on the order stops. */
-export const orderRefunded = defineEvent<OrderEvent & { isFull: boolean }>('order-refunded');
 
 export const reconcileJob = defineJob<{ checkoutId: string; paymentRef?: string }>(
   'reconcile-checkout',

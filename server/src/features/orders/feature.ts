@@ -7,7 +7,7 @@ import { checkOrder, checkoutAddress, payOrder, RETURN_PATH } from './checkout';
 import { reconcileJob } from './events';
 import { reconcileCheckout } from './reconcile';
 import { getOrder, listOrders } from './service';
-import { refundUnusedCover, sweepCheckouts } from './sweeps';
+import { refundUnusedCover, sweepCheckouts, sweepRefunds } from './sweeps';
 import { receiveWebhook, WEBHOOK_PATH } from './webhook';
 
 export const ordersFeature: Feature = {
@@ -23,6 +23,7 @@ export const ordersFeature: Feature = {
   jobs: [
     onJob(reconcileJob, reconcileCheckout),
     onSchedule('* * * * *', 'sweep-checkouts', sweepCheckouts),
+    onSchedule('40 * * * *', 'sweep-refunds', sweepRefunds),
     onSchedule('10 * * * *', 'refund-unused-cover', refundUnusedCover),
   ],
   mount(app, deps) {

@@ -12,7 +12,7 @@ import { orderPaid } from './events';
 import { oweRefund, reconcileSoon, refundOrder } from './refunds';
 import { checkouts, payments, type Checkout, type OrderRow } from './schema';
 import { coveringOrder } from './selling';
-import { addHistory, alertOrder, eventOf, moveOrder } from './state';
+import { addHistory, alertOrder, moveOrder } from './state';
 
 /** Has the order's open payment links deleted now. */
 export async function expireCheckouts(deps: Deps, tx: Tx, orderId: string) {
@@ -53,7 +53,8 @@ async function markPaid(deps: Deps, tx: Tx, unpaid: OrderRow, payment: SquarePay
     return refundOrder(deps, tx, order.id, { reason: 'Another order already covers this site.' });
   }
   await alertOrder(deps, tx, order, 'paid');
-  await deps.queue.publish(tx, orderPaid, eventOf(order));
+  const { workspaceId, id: orderId, product } = order;
+  await deps.queue.publish(tx, orderPaid, { workspaceId, orderId, product });
 }
 
 /**

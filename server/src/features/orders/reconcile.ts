@@ -11,6 +11,9 @@ import { applyRefunds } from './refunds';
 import { checkouts, payments, type Checkout } from './schema';
 import { alertOrder, failOrder, lockOrder } from './state';
 
+/** How long after its expiry we ask about a checkout that Square says it does not know. */
+const UNKNOWN_FOR = 30 * DAY;
+
 const isIt = ({ id }: { id: string }) => eq(checkouts.id, id);
 
 /** The order first and then the checkout, as everywhere. */
@@ -26,12 +29,17 @@ function attemptOf(before: Checkout['attempt'], seen: SquarePayment[]) {
   return seen.length > 0 || before !== 'open' ? 'declined' : 'open';
 }
 
-/** Asks Square about the checkout's payments and refunds, and books them. True if it was paid. */
+/** Asks Square about the checkout's payments and refunds, and books them. */
 async function ask(deps: Deps, checkout: Checkout, reportedRef?: string) {
-  if (!checkout.orderRef) return false;
+  if (!checkout.orderRef) return 'unpaid';
   const square = squareOf(deps);
+  const listed = await square.paymentRefsOf(checkout.orderRef);
+  if (!listed) {
+    deps.log.error({ checkoutId: checkout.id }, 'checkout belongs to another Square account');
+    return 'unknown';
+  }
   // A payment can be reported before Square's order lists it.
-  const refs = new Set(await square.paymentRefsOf(checkout.orderRef));
+  const refs = new Set(listed);
   if (reportedRef) refs.add(reportedRef);
   const isBooked = eq(payments.checkoutId, checkout.id);
   for (const { ref } of await deps.db.system.select().from(payments).where(isBooked)) refs.add(ref);
@@ -52,7 +60,7 @@ async function ask(deps: Deps, checkout: Checkout, reportedRef?: string) {
   if (attempt !== checkout.attempt) {
     await deps.db.system.update(checkouts).set({ attempt }).where(isIt(checkout));
   }
-  return completed.length > 0;
+  return completed.length > 0 ? 'paid' : 'unpaid';
 }
 
 /** Square's links never expire, so we delete them. A paid one is spent, and is left alone. */
@@ -100,11 +108,13 @@ export async function reconcileCheckout(
   const isExpired = checkout.expiresAt <= askedAt;
 
   await sendRefunds(deps, checkoutId);
-  const isPaid = await ask(deps, checkout, paymentRef);
-  if (isExpired && !checkout.closedAt) {
-    await closeLink(deps, checkout, isPaid);
+  const answer = await ask(deps, checkout, paymentRef);
+  // Another account's link can still be paid, and is deleted if its credentials come back.
+  const isForsaken = answer === 'unknown' && later(checkout.expiresAt, UNKNOWN_FOR) < askedAt;
+  if (isExpired && !checkout.closedAt && answer !== 'unknown') {
+    await closeLink(deps, checkout, answer === 'paid');
     // The buyer may have paid between the question and the deletion.
-    if (!isPaid) await ask(deps, checkout);
+    if (answer === 'unpaid') await ask(deps, checkout);
   }
 
   await db.system.transaction(async (tx) => {
@@ -113,7 +123,7 @@ export async function reconcileCheckout(
     if (isExpired && order?.state === 'pending' && order.expiresAt <= checkout.expiresAt) {
       await alertOrder(deps, tx, await failOrder(deps, tx, order), 'not paid');
     }
-    const dueAt = await nextLook(tx, current, clock.now());
+    const dueAt = isForsaken ? null : await nextLook(tx, current, clock.now());
     await tx.update(checkouts).set({ dueAt }).where(isIt(checkout));
   });
 }

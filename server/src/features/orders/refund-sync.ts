@@ -2,6 +2,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
+import { anyOf } from '../../platform/database/columns';
 import type { Tx } from '../../platform/database/database';
 import type { SquarePayment, SquareRefund } from '../../providers/square/replies';
 import { SquareFailure } from '../../providers/square/square';
@@ -56,6 +57,27 @@ export async function fetchRefunds(deps: Deps, payment: SquarePayment) {
     else if (ref) refs.delete(ref);
   }
   return Promise.all([...refs].map(squareOf(deps).getRefund));
+}
+
+/** The checkouts whose refunds the ledger has otherwise than Square has these. */
+export async function checkoutsBehind(tx: Tx, seen: SquareRefund[]) {
+  const rows = await tx
+    .select({ payment: payments, ref: refunds.ref, state: refunds.state })
+    .from(payments)
+    .leftJoin(refunds, eq(refunds.paymentRef, payments.ref))
+    .where(
+      anyOf(
+        payments.ref,
+        seen.flatMap(({ paymentId }) => paymentId ?? []),
+      ),
+    );
+  const behind = seen.flatMap(({ id, paymentId, status }) => {
+    const own = rows.filter(({ payment }) => payment.ref === paymentId);
+    const booked = own.find(({ ref }) => ref === id);
+    const isBehind = booked ? booked.state === 'pending' : states[status] !== 'failed';
+    return (isBehind && own[0]?.payment.checkoutId) || [];
+  });
+  return new Set(behind);
 }
 
 /** The checkout must be locked. A settled refund stays settled, however stale `seen` is. */

@@ -102,9 +102,30 @@ test('a refund made in Square’s dashboard reaches the order', async () => {
   expect(await order.read()).toMatchObject({ state: 'refunded', refundedCents: 2000 });
 });
 
+test('a dashboard refund is found weeks after the payment, without its webhook', async () => {
+  const order = await paidOrder();
+  await passMinutes(t, 30);
+  await passMinutes(t, 20 * 24 * 60);
+  t.square.behave({ holdsWebhooks: true });
+  await t.square.setRefundStatus(t.square.startRefund(order.payment, 500), 'COMPLETED');
+  // The seller's other refunds push it on to a later page.
+  const other = await t.square.charge({
+    orderId: 'OTHER',
+    total: { amount: 100, currency: 'USD' },
+  });
+  for (let count = 0; count < 100; count++) t.square.startRefund(other, 1);
+  await passMinutes(t, 60);
+  expect(await order.read()).toMatchObject({ refundedCents: 0 });
+  await t.sweep('sweep-refunds');
+  expect(await order.read()).toMatchObject({ state: 'paid', refundedCents: 500 });
+});
+
 test('auto-fix covers a site once, for 30 days, and is refunded if nothing was fixed', async () => {
   const input = { product: 'autoFix', siteId: site.id };
   const pair = [await newOrder(input), await newOrder(input)];
+  await expect(pair[0].open()).rejects.toThrow('no longer connected');
+  const body = { type: 'other', ...t.website.webhook };
+  await owner.api('PUT /sites/{siteId}/cms', { params: { siteId: site.id }, body });
   const opened = await Promise.all(pair.map((order) => order.open()));
   await Promise.all(opened.map(({ link }) => t.square.charge(link)));
   await t.settle();

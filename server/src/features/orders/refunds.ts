@@ -5,9 +5,9 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
 import type { Tx } from '../../platform/database/database';
-import { orderRefunded, reconcileJob } from './events';
+import { reconcileJob } from './events';
 import { checkouts, payments, refunds, type OrderRow } from './schema';
-import { addHistory, alertOrder, eventOf, lockOrder, moveOrder, updateOrder } from './state';
+import { addHistory, alertOrder, lockOrder, moveOrder, updateOrder } from './state';
 
 export async function reconcileSoon(deps: Deps, tx: Tx, checkoutId: string) {
   await tx.update(checkouts).set({ dueAt: deps.clock.now() }).where(eq(checkouts.id, checkoutId));
@@ -38,12 +38,10 @@ export async function applyRefunds(deps: Deps, tx: Tx, before: OrderRow) {
   const refundedCents = sums!.completed;
   // A refund made in Square's own dashboard can overtake one of ours.
   const refundingCents = Math.min(sums!.open, before.amountCents - refundedCents);
+  if (refundedCents === before.refundedCents && refundingCents === before.refundingCents)
+    return before;
   const order = await updateOrder(tx, before, { refundedCents, refundingCents });
 
-  if (keptCents(order) < keptCents(before)) {
-    const isFull = keptCents(order) === 0;
-    await deps.queue.publish(tx, orderRefunded, { ...eventOf(order), isFull });
-  }
   if (refundedCents <= before.refundedCents) return order;
   const note = `${formatMoney(refundedCents - before.refundedCents, order.currency)} refunded`;
   await alertOrder(deps, tx, order, note);

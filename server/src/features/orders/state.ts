@@ -12,7 +12,6 @@ import { eq } from 'drizzle-orm';
 import type { Deps } from '../../deps';
 import type { Tx } from '../../platform/database/database';
 import { raiseAlerts } from '../alerts/raise';
-import { orderFailed } from './events';
 import { orderHistory, orders, type OrderRow } from './schema';
 
 /** Everything that changes an order or its money takes this lock first. */
@@ -21,12 +20,6 @@ export async function lockOrder(tx: Tx, orderId: string): Promise<OrderRow | und
   const [order] = await tx.select().from(orders).where(eq(orders.id, orderId)).for('no key update');
   return order;
 }
-
-export const eventOf = ({ workspaceId, id, product }: OrderRow) => ({
-  workspaceId,
-  orderId: id,
-  product,
-});
 
 export async function addHistory({ clock }: Deps, tx: Tx, { id, state }: OrderRow, note: string) {
   await tx.insert(orderHistory).values({ orderId: id, state, note, at: clock.now() });
@@ -58,12 +51,8 @@ export async function moveOrder(
   return moved;
 }
 
-export async function failOrder(deps: Deps, tx: Tx, pending: OrderRow) {
-  const note = `Not paid within ${CHECKOUT_MINUTES} minutes`;
-  const order = await moveOrder(deps, tx, pending, 'failed', note);
-  await deps.queue.publish(tx, orderFailed, eventOf(order));
-  return order;
-}
+export const failOrder = (deps: Deps, tx: Tx, pending: OrderRow) =>
+  moveOrder(deps, tx, pending, 'failed', `Not paid within ${CHECKOUT_MINUTES} minutes`);
 
 /** Tells those who may see the order. Call it only in the transaction that makes the news. */
 export async function alertOrder(deps: Deps, tx: Tx, order: OrderRow, news: string) {

@@ -2,12 +2,16 @@ import { AUTO_FIX_DAYS } from '@local-seo/core/orders';
 import { and, eq, lte, notExists, sql, type SQL } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
-import { later, MINUTE } from '../../platform/clock';
+import { DAY, later, MINUTE } from '../../platform/clock';
 import type { Tx } from '../../platform/database/database';
 import { reconcileJob } from './events';
-import { refundOrder } from './refunds';
+import { checkoutsBehind } from './refund-sync';
+import { reconcileSoon, refundOrder } from './refunds';
 import { checkouts, orders, type OrderRow } from './schema';
 import { failOrder, lockOrder } from './state';
+
+/** Far longer than any outage of ours, so that no record of the last look is needed. */
+const REFUND_LOOKBACK = 14 * DAY;
 
 /** Runs `work` on each order that still meets the condition once it is locked. */
 async function forEachOrder(
@@ -42,6 +46,16 @@ export async function sweepCheckouts(deps: Deps) {
     notExists(db.system.select().from(checkouts).where(eq(checkouts.orderId, orders.id))),
   );
   await forEachOrder(deps, isAbandoned, (tx, order) => failOrder(deps, tx, order));
+}
+
+/** Finds refunds made in Square's dashboard, however old the payment, whose webhook was lost. */
+export async function sweepRefunds(deps: Deps) {
+  const { square, db, clock } = deps;
+  for await (const page of square?.refundsSince(later(clock.now(), -REFUND_LOOKBACK)) ?? []) {
+    for (const checkoutId of await checkoutsBehind(db.system, page)) {
+      await db.system.transaction((tx) => reconcileSoon(deps, tx, checkoutId));
+    }
+  }
 }
 
 export function refundUnusedCover(deps: Deps) {

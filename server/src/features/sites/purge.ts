@@ -2,14 +2,9 @@ import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
 import { anyOf } from '../../platform/database/columns';
+import { profileRules } from './profile-issues';
 import { issues, siteLocations } from './schema';
 import { lockSite, retallyPages, retallySite } from './tally';
-
-const quotesProfile = inArray(issues.rule, [
-  'phone-mismatch',
-  'address-mismatch',
-  'profile-link-broken',
-]);
 
 /** These issues hold Google's content. Any that a site's other profiles cause return with its next audit. */
 export const purgeProfileIssues = (
@@ -26,7 +21,7 @@ export const purgeProfileIssues = (
       await lockSite(tx, siteId);
       const gone = await tx
         .delete(issues)
-        .where(and(eq(issues.siteId, siteId), quotesProfile))
+        .where(and(eq(issues.siteId, siteId), inArray(issues.rule, profileRules)))
         .returning({ pageId: issues.pageId });
       if (gone.length === 0) continue;
       await retallyPages(tx, [...new Set(gone.map(({ pageId }) => pageId))]);

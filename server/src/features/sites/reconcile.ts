@@ -1,6 +1,8 @@
+import type { Business } from '@local-seo/audit/audit-result';
 import type { IssueFate } from '@local-seo/audit/issue-fate';
 
 import type { ReportedIssue, ReportedPage } from './batches';
+import { hasLostItsProfile } from './profile-issues';
 import type { issues } from './schema';
 
 export type StoredIssue = typeof issues.$inferSelect;
@@ -12,6 +14,8 @@ export interface Reconciling {
   startedAt: Date;
   now: Date;
   fateOf: (issue: StoredIssue) => IssueFate;
+  /** The profiles that the site was compared with. */
+  businesses?: Business[];
 }
 
 /** A fix knows more of the live page than a crawl that began before it ended. */
@@ -30,8 +34,10 @@ function seenAgain(known: StoredIssue, reported: ReportedIssue, crawl: Reconcili
   return fields.every((field) => found[field] === known[field]) ? known : { ...known, ...found };
 }
 
-function notSeenAgain(known: StoredIssue, { fateOf, crawlId, now }: Reconciling): StoredIssue {
-  const fate = isClosed(known) ? 'unchanged' : fateOf(known);
+function notSeenAgain(known: StoredIssue, crawl: Reconciling): StoredIssue {
+  const { fateOf, businesses = [], crawlId, now } = crawl;
+  if (isClosed(known)) return known;
+  const fate = hasLostItsProfile(known, businesses) ? 'retired' : fateOf(known);
   if (fate === 'unchanged') return known;
   const changed = { ...known, change: fate, changedIn: crawlId };
   return fate === 'fixed'

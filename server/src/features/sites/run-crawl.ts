@@ -100,7 +100,14 @@ export async function runCrawl(deps: Deps, crawl: CrawlRef, run: JobRun) {
       else {
         summary = message.summary;
         if (summary.healthScore === null) return await fail(summary.message ?? 'Site unreachable.');
-        context = { ...crawl, startedAt, now: clock.now(), fateOf: issueFates(summary) };
+        const { businesses } = order;
+        context = {
+          ...crawl,
+          businesses,
+          startedAt,
+          now: clock.now(),
+          fateOf: issueFates(summary),
+        };
       }
     }
     while (await write((tx) => storeMissedPages(tx, context)));

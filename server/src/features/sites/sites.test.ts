@@ -134,6 +134,19 @@ it('shows a site to its own locations, and to members limited to them', async ()
   ]);
 });
 
+it('retires a mismatch when its location is unlinked, and does not count it as fixed', async () => {
+  const before = await auditAgain(t, api, site.id);
+  async function auditWith(locationIds) {
+    await api('PATCH /sites/{siteId}', { params, body: { locationIds } });
+    return auditAgain(t, api, site.id);
+  }
+  const mismatch = () => t.query(`select state, retired from issues where rule = 'phone-mismatch'`);
+  expect(await auditWith([])).toMatchObject({ fixedIssues: before.fixedIssues });
+  expect(await mismatch()).toEqual([{ state: 'open', retired: true }]);
+  await auditWith(before.locations.map(({ id }) => id));
+  expect(await mismatch()).toEqual([{ state: 'open', retired: false }]);
+});
+
 it('forgets the issues that quote a Google profile when that is purged', async () => {
   const quoting = async () =>
     (await api('GET /sites/{siteId}/issues', { params, query: { rule: 'phone-mismatch' } })).total;

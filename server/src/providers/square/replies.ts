@@ -34,16 +34,21 @@ export const paymentReply = z
   .transform(({ payment }) => payment);
 export type SquarePayment = z.output<typeof paymentReply>;
 
-export const refundReply = z
+const refund = z.object({
+  id: ref,
+  paymentId: ref.nullish(),
+  status: z.enum(['PENDING', 'COMPLETED', 'REJECTED', 'FAILED']),
+  amountMoney: money,
+});
+export type SquareRefund = z.output<typeof refund>;
+
+export const refundReply = z.object({ refund }).transform((reply) => reply.refund);
+
+export const refundPageReply = z
   .object({
-    refund: z.object({
-      id: ref,
-      status: z.enum(['PENDING', 'COMPLETED', 'REJECTED', 'FAILED']),
-      amountMoney: money,
-    }),
+    response: z.object({ refunds: z.array(refund).default([]), cursor: z.string().nullish() }),
   })
-  .transform(({ refund }) => refund);
-export type SquareRefund = z.output<typeof refundReply>;
+  .transform(({ response }) => response);
 
 /** A webhook only names what to ask Square about. */
 export const webhookBody = z

@@ -128,12 +128,13 @@ test.skipIf(!specs)(
       isRefusal: true,
     });
     await square.getPayment(paymentRef);
+    await square.refundsSince(new Date(0)).next();
     await square.deleteLink(unpaid.linkRef);
     await square.deleteLink(unpaid.linkRef);
 
     const { problems, operationOf } = loadSpecification();
     const refOf = (part) => part.content['application/json'].schema.$ref;
-    expect(exchanges).toHaveLength(10);
+    expect(exchanges).toHaveLength(11);
     for (const { method, pathname, body, reply } of exchanges) {
       const { requestBody, responses } = operationOf(method, pathname);
       if (body) expect(problems(refOf(requestBody), JSON.parse(body))).toEqual([]);

@@ -11,6 +11,7 @@ import {
   locationReply,
   orderReply,
   paymentReply,
+  refundPageReply,
   refundReply,
   webhookBody,
 } from './replies';
@@ -54,6 +55,15 @@ export class SquareFailure extends AppError {
   }
 }
 
+/** For `catch`: Square does not know the thing. */
+function orNull(error: unknown) {
+  if (error instanceof SquareFailure && error.httpStatus === 404) return null;
+  throw error;
+}
+
+/** It holds up the process for a second or more, and a server without Square never needs it. */
+const loadSdk = () => import('./sdk');
+
 interface LinkRequest {
   /** The idempotency key, and our reference on Square's order. */
   key: string;
@@ -83,8 +93,7 @@ export function createSquare(env: Env) {
     schema: Schema,
     send: (client: SquareClient, deadline: { abortSignal: AbortSignal }) => Promise<unknown>,
   ) {
-    // The SDK takes seconds to load, and many servers never need it.
-    const sdk = await import('./sdk');
+    const sdk = await loadSdk();
     const deadline = { abortSignal: AbortSignal.timeout(DEADLINE_MS) };
     const reply = await send(new sdk.SquareClient(options), deadline).catch((error: unknown) => {
       if (!(error instanceof sdk.SquareError) || !error.statusCode) throw new SquareFailure();
@@ -98,6 +107,9 @@ export function createSquare(env: Env) {
   return {
     locationId,
     currency: settings.SQUARE_CURRENCY,
+
+    /** Before serving, so that no request waits behind the first payment. */
+    warmUp: loadSdk,
 
     /** For `doctor`: reads the location, which changes nothing. */
     async check() {
@@ -127,22 +139,33 @@ export function createSquare(env: Env) {
       return call(linkReply, (client, by) => client.checkout.paymentLinks.create(request, by));
     },
 
-    async deleteLink(id: string) {
-      try {
-        await call(z.object({}), (client, by) => client.checkout.paymentLinks.delete({ id }, by));
-      } catch (error) {
-        if (!(error instanceof SquareFailure && error.httpStatus === 404)) throw error;
-      }
-    },
+    deleteLink: (id: string) =>
+      call(z.object({}), (client, by) => client.checkout.paymentLinks.delete({ id }, by)).catch(
+        orNull,
+      ),
 
+    /** Null if the order is not one of this Square account's. */
     paymentRefsOf: (orderId: string) =>
-      call(orderReply, (client, by) => client.orders.get({ orderId }, by)),
+      call(orderReply, (client, by) => client.orders.get({ orderId }, by)).catch(orNull),
 
     getPayment: (paymentId: string) =>
       call(paymentReply, (client, by) => client.payments.get({ paymentId }, by)),
 
     getRefund: (refundId: string) =>
       call(refundReply, (client, by) => client.refunds.get({ refundId }, by)),
+
+    /** The location's refunds that were made or changed since then, a page at a time. */
+    async *refundsSince(since: Date) {
+      const request = { locationId, updatedAtBeginTime: since.toISOString() };
+      let cursor: string | null | undefined;
+      do {
+        const page = await call(refundPageReply, (client, by) =>
+          client.refunds.list({ ...request, cursor }, by),
+        );
+        yield page.refunds;
+        cursor = page.cursor;
+      } while (cursor);
+    },
 
     refund(key: string, paymentId: string, cents: number, currency: Currency) {
       const amountMoney = { amount: BigInt(cents), currency };
