@@ -21,7 +21,7 @@ import { startTestServer } from './server';
 /** Any step can come in any round after the first, but these are added to the draw. */
 const likelier = [
   [],
-  Array(8).fill('pay'),
+  [...Array(8).fill('pay'), ...Array(4).fill('authorise')],
   ['retryAndPay', 'retryAndPay', 'capture', 'refund', 'refund'],
   ['retryAndPay', 'capture', 'refund', 'refund', 'refund'],
   ['capture', 'refund', 'refund', 'refund', 'refund'],
@@ -143,10 +143,14 @@ async function scatterWebhooks({ square }, dice) {
 async function judge({ t, host }, sequence) {
   const { orderId, url } = sequence;
   const [order] = await t.query('select * from orders where id = $1', [orderId]);
-  const [{ times }] = await t.query(
-    `select count(*)::int as times from order_history where order_id = $1 and note like '$% paid'`,
-    [orderId],
-  );
+  const history = await t.query('select * from order_history where order_id = $1 order by id', [
+    orderId,
+  ]);
+  const times = history.filter(({ note }) => /^\$\S+ paid$/.test(note)).length;
+  const wasLate = history
+    .map(({ state }) => state)
+    .join()
+    .includes('failed,paid');
   const payments = paymentsOf(t, sequence);
   const isPaid = payments.some(isGood(t, sequence));
   const writes = host.received.filter(({ pageUrl }) => pageUrl === url).length;
@@ -164,7 +168,7 @@ async function judge({ t, host }, sequence) {
     money: keptAtSquare !== kept || order.refunding_cents > 0,
   };
   const found = Object.keys(faults).filter((name) => faults[name]);
-  return { seed: sequence.seed, steps: sequence.steps, state: order.state, faults: found };
+  return { seed: sequence.seed, steps: sequence.steps, state: order.state, wasLate, faults: found };
 }
 
 /** The sequences of a wave share its clock, outages and restarts. */
@@ -200,10 +204,14 @@ async function runWave(world, seeds) {
     await passTime(round === timeoutIn ? 31 * MINUTE : 0);
   }
 
-  // Square recovers, and whatever it has not yet delivered is lost.
+  // Square recovers, and orders whose payment is only authorised fail.
+  t.square.behave();
+  t.square.behave({ holdsWebhooks: true });
+  await passTime(31 * MINUTE);
+  // Those payments then complete late, and whatever Square has not yet delivered is lost.
+  for (const sequence of sequences) await stepsOf(world, sequence).capture();
   t.square.held.length = 0;
   t.square.behave();
-  await t.hurry();
   await passTime(7 * HOUR);
   await t.hurry();
   const verdicts = await inParallel(sequences, (sequence) => judge(world, sequence));

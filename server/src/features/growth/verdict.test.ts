@@ -93,6 +93,14 @@ test.each([
   );
 });
 
+test('a link from the customer’s own site proves nothing', () => {
+  const facts = extractFacts('<a href="/care">Our care</a>', 'https://www.maple.example/', {});
+  expect(judge({ status: 200, headers: {}, facts }, line, { product: 'authority' })).toEqual({
+    result: 'missing',
+    reason: 'The address leads to the customer’s own site.',
+  });
+});
+
 test.each([
   [404, 'missing'],
   [410, 'missing'],

@@ -143,7 +143,7 @@ it('retires a mismatch when its location is unlinked, and does not count it as f
   const mismatch = () => t.query(`select state, retired from issues where rule = 'phone-mismatch'`);
   expect(await auditWith([])).toMatchObject({ fixedIssues: before.fixedIssues });
   expect(await mismatch()).toEqual([{ state: 'open', retired: true }]);
-  await auditWith(before.locations.map(({ id }) => id));
+  await auditWith(before.locationIds);
   expect(await mismatch()).toEqual([{ state: 'open', retired: false }]);
 });
 
