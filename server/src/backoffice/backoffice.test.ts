@@ -204,6 +204,24 @@ test('an import is previewed, and applied whole or not at all', async () => {
   expect((await admin.get(`/orders?q=Order+${order.number}`)).text).toContain('Refund due');
 });
 
+test('a line’s form saves what was typed, and keeps what a colleague saved meanwhile', async () => {
+  const { orderId, path } = await paidOrder();
+  const link = async () =>
+    (await api('GET /growth/links')).links.find((line) => line.orderId === orderId);
+  const page = `${path}/lines/${(await link()).id}`;
+  const shown = (await admin.get(page)).text.matchAll(/name="shown\.(\w+)" value="([^"]*)"/g);
+  const form = Object.fromEntries(
+    [...shown].flatMap(([, key, value]) => [
+      [key, value],
+      [`shown.${key}`, value],
+    ]),
+  );
+  expect(form).toMatchObject({ anchor: '', state: 'Planned' });
+  await admin.post(page, { anchor: 'family dentist' });
+  await admin.post(page, { ...form, note: 'Pitched' });
+  expect(await link()).toMatchObject({ anchor: 'family dentist', note: 'Pitched' });
+});
+
 test('an exported workbook, filled in, is imported through the pages', async () => {
   const order = await paidOrder();
   const { bytes } = await admin.get(`${order.path}/export/xlsx`);

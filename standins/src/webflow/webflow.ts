@@ -146,6 +146,7 @@ export async function startWebflow({ now = () => new Date() }: { now?: () => Dat
     ...server,
     api: { endpoint: `${server.url}/v2`, token: TOKEN },
     pages,
+    assets,
     /** Publishes asked for through the API. */
     publishes,
     /** Publishes as the owner would, in Webflow itself. */

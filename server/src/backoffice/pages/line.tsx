@@ -18,6 +18,9 @@ const hints: Record<Work['product'], string> = {
 
 const inputTypes = { url: 'text', date: 'date', long: 'prose' } as const;
 
+/** The form also carries each value as it was shown, so that only what was typed over is saved. */
+const SHOWN = 'shown.';
+
 const linePage: Page = async (visit) => {
   const tx = visit.deps.db.system;
   const work = await readWork(tx, idParam(visit, 'orderId'));
@@ -28,6 +31,8 @@ const linePage: Page = async (visit) => {
   const facts = columns
     .filter(({ key, editable }) => key !== 'line' && cells[key] && !(editable && isOpen))
     .map(({ key, label }) => [label, <MaybeLink text={cells[key]!} />]);
+  const editable = columns.filter((column) => column.editable);
+  const refused = visit.http.var.refusal?.values;
   const back = (
     <a href={`${BASE}/orders/${order.id}${searchOf(visit)}`}>Back to {orderName(order)}</a>
   );
@@ -45,18 +50,23 @@ const linePage: Page = async (visit) => {
             </p>
             <Form action={`/orders/${order.id}/lines/${id}${searchOf(visit)}`} stacked>
               <div class="row fields wide">
-                {columns
-                  .filter(({ editable }) => editable)
-                  .map(({ key, label, choices, input }) => (
-                    <Field
-                      name={key}
-                      label={label}
-                      value={cells[key]}
-                      type={input && inputTypes[input]}
-                      choices={choices && plainChoices(choices)}
-                    />
-                  ))}
+                {editable.map(({ key, label, choices, input }) => (
+                  <Field
+                    name={key}
+                    label={label}
+                    value={cells[key]}
+                    type={input && inputTypes[input]}
+                    choices={choices && plainChoices(choices)}
+                  />
+                ))}
               </div>
+              {editable.map(({ key }) => (
+                <input
+                  type="hidden"
+                  name={SHOWN + key}
+                  value={refused ? textOf(refused, SHOWN + key) : cells[key]}
+                />
+              ))}
               <button class="primary">Save</button>
             </Form>
           </Card>
@@ -68,7 +78,11 @@ const linePage: Page = async (visit) => {
 
 const save: Change = async (visit, tx, form) => {
   const orderId = idParam(visit, 'orderId');
-  const edits = Object.fromEntries([...form.keys()].map((key) => [key, textOf(form, key)]));
+  const isTypedOver = (key: string) =>
+    !form.has(SHOWN + key) || textOf(form, key) !== textOf(form, SHOWN + key);
+  const edits = Object.fromEntries(
+    [...form.keys()].filter(isTypedOver).map((key) => [key, textOf(form, key)]),
+  );
   const changes = await updateLines(visit.deps, tx, orderId, [idParam(visit, 'lineId')], edits);
   return { ...describeChanges(changes), orderId, next: `/orders/${orderId}${searchOf(visit)}` };
 };

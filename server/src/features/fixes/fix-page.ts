@@ -23,7 +23,11 @@ async function prepare(deps: Deps, run: PageRun, { cms, row }: Link, some: FixRo
     else if (fix.startedIn === row.type) restoreValues.set(fix, fix.restoreValue);
     else {
       const audited = live?.find((value) => wasAudited(fix, value)) ?? null;
-      await run.attempt([fix], async () => restoreValues.set(fix, await cms.read(fix, audited)));
+      await run.attempt([fix], async () => {
+        const held = await cms.read(fix, audited);
+        // Where alt text belongs to the file, another page's fix may have put this there.
+        restoreValues.set(fix, fix.kind === 'altText' && held === fix.after ? audited : held);
+      });
     }
   }
   await run.inTransaction(async (tx) => {
@@ -41,7 +45,17 @@ async function write(run: PageRun, cms: Cms) {
       fix.state === 'undoing'
         ? ({ action: 'undo', value: fix.restoreValue } as const)
         : ({ action: 'apply', value: fix.after } as const);
-    await run.attempt([fix], () => cms.write({ ...fix, ...change, id: `${fix.id}.${fix.round}` }));
+    await run.attempt([fix], () =>
+      cms
+        .write({ ...fix, ...change, id: `${fix.id}.${fix.round}` })
+        .catch(async (error: unknown) => {
+          // It may be live although the answer was lost, so from now on it is undone, never dropped.
+          if (error instanceof CmsError && error.details.mayHaveActed) {
+            await run.inTransaction((tx) => run.save(tx, fix, { isWritten: true }));
+          }
+          throw error;
+        }),
+    );
   }
   await advance(run, run.at('write'), cms.publish ? 'publish' : 'verify');
 }

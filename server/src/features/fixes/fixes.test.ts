@@ -172,6 +172,50 @@ test('a refusal shows the CMS’s words, and Retry works', async () => {
   expect(await issueState(title)).toBe('fixed');
 });
 
+test('a write whose answer was lost can be undone, even while the page cannot be read', async () => {
+  website.control.intercept = async (request) => {
+    if (!(await request.clone().text()).includes('"fix.apply"')) return undefined;
+    website.edit('/about/', 'metaTitle', title.proposed);
+    website.control.intercept = ({ method }) =>
+      method === 'GET' ? new Response(null, { status: 403 }) : undefined;
+    return new Response(null, { status: 504 });
+  };
+  await f.fix([title]);
+  for (let round = 0; round < 5; round++) await f.wait(31 * MINUTE);
+  const fix = await f.latest();
+  expect(fix).toMatchObject({ state: 'failed', canUndo: true, canDrop: false });
+  await expect(f.act('undo', fix.id)).rejects.toMatchObject({ code: 'provider_failed' });
+  await f.act('undo', fix.id, { overwrite: true });
+  website.control.intercept = undefined;
+  expect(await html()).not.toContain('<title>');
+});
+
+test('a written fix that waits for a new order can be undone without one', async () => {
+  await cachePage();
+  await f.fix([title]);
+  for (let round = 0; round < 5; round++) await f.wait(31 * MINUTE);
+  await t.query('update orders set covers_until = null');
+  await f.choose([title]);
+  const fix = await f.latest();
+  expect(fix).toMatchObject({ state: 'awaitingPayment', canUndo: true });
+  await f.act('undo', fix.id);
+  website.control.intercept = undefined;
+  expect(await html()).not.toContain('<title>');
+});
+
+test('undo restores what the owner wrote after an earlier attempt failed', async () => {
+  refuseWrites(422);
+  await f.fix([title]);
+  website.control.intercept = undefined;
+  website.edit('/about/', 'metaTitle', 'Us');
+  await auditAgain(t, api, f.params.siteId);
+  await f.fix([await f.find('metaTitle', '/about/')]);
+  const fix = await f.latest();
+  expect(fix).toMatchObject({ state: 'fixed', before: 'Us' });
+  await f.act('undo', fix.id);
+  expect(await html()).toContain('<title>Us</title>');
+});
+
 test('a failed fix can be dropped, but not a written one', async () => {
   const drop = async () =>
     api('DELETE /fixes/{fixId}', { params: { fixId: (await f.latest()).id } });

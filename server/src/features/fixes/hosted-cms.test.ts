@@ -70,8 +70,12 @@ test('Webflow: publishes only with consent, one page at a time', async () => {
   expect(await (await fetch(fix.pageUrl)).text()).not.toContain(fix.after);
 
   const [image] = withValues([await f.find('altText', '/classes')]);
+  // As the fix of another page with this image leaves it.
+  const [asset] = webflow.assets;
+  asset.altText = image.proposed;
   await f.fix([image]);
   await f.act('undo', (await f.latest()).id);
+  expect(asset.altText).toBe('');
   expect(webflow.publishes.map((publish) => !!publish.pageId)).toEqual([true, true, true]);
 
   await f.fix([image], { publish: true });

@@ -1,7 +1,7 @@
 import { AppError, type FieldErrors } from '@local-seo/core/errors';
 import { MAX_FIXES_AT_ONCE, publishedValue, valueProblem } from '@local-seo/core/fixes';
 import type { BuyPlatform } from '@local-seo/core/orders';
-import { and, eq, inArray, isNull, lt, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
 import type { Actor } from '../../platform/actor';
@@ -22,6 +22,10 @@ interface Choice {
   platform: BuyPlatform;
 }
 
+/** An earlier write is still what there is to undo, unless the owner has since put their own value. */
+const isStillOurs = sql`fixes.is_written and (fixes.before is not distinct from excluded.before
+  or strpos(coalesce(excluded.before, ''), fixes.after) > 0)`;
+
 /** A new choice takes over an idle fix of the same value, and keeps what its undo needs. */
 const takeOver = {
   target: [fixes.siteId, fixes.targetKey],
@@ -31,12 +35,16 @@ const takeOver = {
     issueIds: excluded('issue_ids'),
     before: excluded('before'),
     liveValue: null,
+    isWritten: isStillOurs,
+    startedIn: sql`case when ${isStillOurs} then fixes.started_in end`,
     after: excluded('after'),
     mayPublish: excluded('may_publish'),
     createdBy: excluded('created_by'),
     createdAt: excluded('created_at'),
   },
 };
+
+const nothingToDo = () => new AppError('conflict', 'That is already fixed, or being worked on.');
 
 /** The chosen values, each once. Throws, naming each, if any cannot be published. */
 function checkChoice(open: Awaited<ReturnType<typeof survey>>['items'], { items }: Choice) {
@@ -53,7 +61,7 @@ function checkChoice(open: Awaited<ReturnType<typeof survey>>['items'], { items 
   }
   const [firstProblem] = Object.values(problems);
   if (firstProblem) throw new AppError('invalid_input', firstProblem, problems);
-  if (chosen.size === 0) throw new AppError('conflict', 'That is already fixed, or being fixed.');
+  if (chosen.size === 0) throw nothingToDo();
   return [...chosen].map(([item, after]) => ({ ...item, after }));
 }
 
@@ -89,6 +97,7 @@ export async function startFixes(deps: Deps, actor: Actor, siteId: string, choic
       .values(chosen.map((item) => ({ ...item, ...shared, targetKey: targetKey(item) })))
       .onConflictDoUpdate(takeOver)
       .returning();
+    if (saved.length === 0) throw nothingToDo();
     for (const { issueIds, proposed, after } of chosen) {
       if (after !== proposed) await setProposedValue(tx, issueIds, after);
     }

@@ -69,7 +69,8 @@ export const unchanged = ({ id, state, round }: FixRow) =>
   and(eq(fixes.id, id), eq(fixes.state, state), eq(fixes.round, round));
 
 export const canUndo = ({ isWritten, state }: FixRow) =>
-  isWritten && ['fixed', 'reopened', 'failed', 'awaitingPublish'].includes(state);
+  isWritten &&
+  ['fixed', 'reopened', 'failed', 'awaitingPublish', 'awaitingPayment'].includes(state);
 
 export const canDrop = ({ isWritten, state }: FixRow) =>
   state === 'needsConfirmation' || (!isWritten && ['awaitingPayment', 'failed'].includes(state));

@@ -52,6 +52,7 @@ function refusal(name: string, answer: Fetched): CmsError {
     `${name} answered ${status}${explanation ? `: ${quoted(explanation)}` : '.'}`,
     {
       status,
+      mayHaveActed: status >= 500,
       retryAfterMs: mayPass
         ? Math.min(Number(headers['retry-after']) || 0, LONGEST_PAUSE_SECONDS) * 1000
         : undefined,
@@ -72,6 +73,7 @@ export async function cmsRequest<S extends z.ZodType>(
     if (!(error instanceof FetchError)) throw error;
     const mayPass = error.reason === 'timeout' || error.reason === 'connection';
     throw new CmsError(`${name} gave no answer. ${error.message}`, {
+      mayHaveActed: true,
       retryAfterMs: mayPass ? 0 : undefined,
     });
   });
@@ -81,6 +83,7 @@ export async function cmsRequest<S extends z.ZodType>(
   if (!reply.success) {
     throw new CmsError(
       `${name} answered, but not as its API does. Check the address, and that no firewall is in the way.`,
+      { mayHaveActed: true },
     );
   }
   return reply.data;

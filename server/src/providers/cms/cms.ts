@@ -38,6 +38,8 @@ interface Details {
   /** Set when trying again may help: the least time to wait. */
   retryAfterMs?: number;
   status?: number;
+  /** The request was not refused, so the CMS may have carried it out. */
+  mayHaveActed?: boolean;
   needsPlugin?: true;
 }
 
