@@ -8,6 +8,8 @@ import { rateLimits } from '../../platform/schema';
 import { identities } from '../auth/schema';
 import { connections } from '../connections/schema';
 import { removeConnections } from '../connections/service';
+import { removeCmsConnections } from '../fixes/revocation';
+import { cmsConnections } from '../fixes/schema';
 import { closeOrders } from '../orders/closing';
 import { lockWorkspace, personalConnections } from '../team/members';
 import { members, users, workspaces } from '../workspaces/schema';
@@ -25,6 +27,7 @@ export const deleteAccount = (deps: Deps, { userId }: Actor, sharedWorkspaceIds:
     }
     const workspaceIds = owned.map(({ id }) => id);
     for (const id of workspaceIds) await closeOrders(deps, tx, id);
+    await removeCmsConnections(deps, tx, anyOf(cmsConnections.workspaceId, workspaceIds));
 
     const memberOf = tx
       .select({ id: members.workspaceId })

@@ -11,6 +11,7 @@ import { openCms } from '../../providers/cms/open-cms';
 import { announcedWebhook } from '../../providers/cms/webhook';
 import { findSite } from '../sites/lookup';
 import { recordActivity } from '../workspaces/activity';
+import { openSettings, removeCmsConnections } from './revocation';
 import { cmsConnections } from './schema';
 
 type Row = typeof cmsConnections.$inferSelect;
@@ -36,7 +37,7 @@ export async function openSite(deps: Deps, scope: Scope, siteId: string) {
     row: (await tx.select().from(cmsConnections).where(ofSite(siteId)))[0],
   }));
   if (!row) return { site, link: undefined };
-  const settings = JSON.parse(deps.secrets.open(row.settingsSealed)) as CmsSettings;
+  const settings = openSettings(deps, row.settingsSealed);
   return { site, link: { row, cms: openCms(cmsContext(deps, site.url), settings) } };
 }
 
@@ -111,15 +112,12 @@ export async function testConnection(deps: Deps, actor: Actor, siteId: string) {
 
 export async function disconnect(deps: Deps, actor: Actor, siteId: string) {
   const { site, link } = await openSite(deps, actor, siteId);
-  const { cms } = found(link, 'connection');
+  found(link, 'connection');
   await deps.db.tenant(actor, async (tx) => {
-    await tx.delete(cmsConnections).where(ofSite(siteId));
+    await removeCmsConnections(deps, tx, ofSite(siteId));
     const summary = `disconnected the CMS of ${site.label}`;
     await recordActivity(deps, tx, actor, { kind: 'access', summary });
   });
-  await cms
-    .revoke?.()
-    .catch((err: unknown) => deps.log.warn({ err }, 'CMS credential not revoked'));
 }
 
 /** For `catch`, in a request: what a CMS or a page refused becomes the answer. */

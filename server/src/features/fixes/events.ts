@@ -13,3 +13,5 @@ export const runFixesJob = defineJob<SiteScope>('run-fixes', {
 
 /** Starts `runFixesJob` later. Delaying that job itself would hold up new fixes for the site. */
 export const wakeFixesJob = defineJob<SiteScope>('wake-fixes');
+
+export const revokeCmsJob = defineJob<{ settingsSealed: string }>('revoke-cms');

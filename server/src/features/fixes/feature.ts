@@ -13,11 +13,12 @@ import {
   suggestConnection,
   testConnection,
 } from './connection';
-import { runFixesJob, wakeFixesJob } from './events';
+import { revokeCmsJob, runFixesJob, wakeFixesJob } from './events';
 import { listFixes } from './listing';
 import { fulfil, refundUnused } from './payment';
 import { pluginZip } from './plugin-zip';
 import { previewFixes } from './preview';
+import { revokeCms } from './revocation';
 import { markReopened, runFixes, sweepFixes, wakeFixes } from './run';
 import { resumeFixes, startFixes } from './start';
 
@@ -62,6 +63,7 @@ export const fixesFeature: Feature = {
   jobs: [
     onJob(runFixesJob, runFixes),
     onJob(wakeFixesJob, wakeFixes),
+    onJob(revokeCmsJob, revokeCms),
     onSchedule('* * * * *', 'sweep-fixes', sweepFixes),
     onEvent(orderPaid, 'fulfil-auto-fix', fulfil, { retries: 60 }),
     onEvent(siteRemoved, 'refund-unused-auto-fix', refundUnused),

@@ -95,10 +95,20 @@ describe.runIf(canRunWordPress('Fixing a real WordPress'))('a real WordPress', (
     await wp.installPlugin(zip);
     expect((await api('POST /sites/{siteId}/cms/test', { params })).status).toBe('ready');
 
+    async function passwords() {
+      await t.settle();
+      return wp.php(
+        `return array_column(WP_Application_Passwords::get_user_application_passwords(1), 'name');`,
+      );
+    }
     await api('DELETE /sites/{siteId}/cms', { params });
-    const names = `return array_column(WP_Application_Passwords::get_user_application_passwords(1), 'name');`;
-    expect(await wp.php(names)).toEqual(['Test']);
+    expect(await passwords()).toEqual(['Test']);
+
+    const again = { ticket: (await approve(url, 'approve')).searchParams.get('approval') };
+    await api('POST /sites/{siteId}/cms/approval/finish', { params, body: again });
+    expect(await passwords()).toHaveLength(2);
     await api('DELETE /sites/{siteId}', { params });
+    expect(await passwords()).toEqual(['Test']);
   });
 
   test.each(Object.entries(themes))(

@@ -42,15 +42,20 @@ async function ask(deps: Deps, checkout: Checkout, reportedRef?: string) {
   const refs = new Set(listed);
   if (reportedRef) refs.add(reportedRef);
   const isBooked = eq(payments.checkoutId, checkout.id);
-  for (const { ref } of await deps.db.system.select().from(payments).where(isBooked)) refs.add(ref);
+  const booked = (await deps.db.system.select().from(payments).where(isBooked)).map(
+    ({ ref }) => ref,
+  );
+  for (const ref of booked) refs.add(ref);
 
   const all = await Promise.all([...refs].map(square.getPayment));
   const seen = all.filter(({ orderId }) => orderId === checkout.orderRef);
   const completed = seen.filter(({ status }) => status === 'COMPLETED');
   for (const payment of completed) {
     const refunds = await fetchRefunds(deps, payment);
+    if (refunds.length === 0 && booked.includes(payment.id)) continue;
     await deps.db.system.transaction(async (tx) => {
       await bookPayment(deps, tx, await lock(tx, checkout), payment);
+      if (refunds.length === 0) return;
       await bookRefunds(deps, tx, payment.id, refunds);
       const { order } = await lock(tx, checkout);
       if (order) await applyRefunds(deps, tx, order);

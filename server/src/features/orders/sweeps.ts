@@ -1,5 +1,5 @@
 import { AUTO_FIX_DAYS } from '@local-seo/core/orders';
-import { and, eq, lte, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, notExists, sql, type SQL } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
 import { DAY, later, MINUTE } from '../../platform/clock';
@@ -30,14 +30,19 @@ async function forEachOrder(
 export async function sweepCheckouts(deps: Deps) {
   const { db, queue } = deps;
   const now = deps.clock.now();
-  for (const { id } of await db.system.select().from(checkouts).where(lte(checkouts.dueAt, now))) {
-    await db.system.transaction(async (tx) => {
-      // Stands only if the job fails, as it does while Square is down.
-      const dueAt = later(now, 5 * MINUTE);
-      await tx.update(checkouts).set({ dueAt }).where(eq(checkouts.id, id));
-      await queue.enqueue(tx, reconcileJob, { checkoutId: id });
-    });
-  }
+  // One that is locked is being worked on, and is the next sweep's if it is still due.
+  const isDue = db.system
+    .select({ id: checkouts.id })
+    .from(checkouts)
+    .where(lte(checkouts.dueAt, now))
+    .for('no key update', { skipLocked: true });
+  const due = await db.system
+    .update(checkouts)
+    // Stands only if the job fails, as it does while Square is down.
+    .set({ dueAt: later(now, 5 * MINUTE) })
+    .where(inArray(checkouts.id, isDue))
+    .returning({ checkoutId: checkouts.id });
+  for (const job of due) await queue.enqueue(db.system, reconcileJob, job);
 
   // Pay was never tapped, so there is nothing to ask Square and nobody to alert.
   const isAbandoned = and(

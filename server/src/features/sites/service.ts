@@ -10,6 +10,8 @@ import type { Deps } from '../../deps';
 import type { Actor } from '../../platform/actor';
 import { anyOf } from '../../platform/database/columns';
 import type { Tx } from '../../platform/database/database';
+import { removeCmsConnections } from '../fixes/revocation';
+import { cmsConnections } from '../fixes/schema';
 import { locations } from '../locations/schema';
 import { queueCrawl } from './crawl-lock';
 import { siteRemoved } from './events';
@@ -114,8 +116,9 @@ export const updateSite = (
     await linkLocations(tx, siteId, locationIds);
   });
 
-export const removeSite = ({ db, queue }: Deps, actor: Actor, siteId: string) =>
-  db.tenant(actor, async (tx) => {
+export const removeSite = (deps: Deps, actor: Actor, siteId: string) =>
+  deps.db.tenant(actor, async (tx) => {
+    await removeCmsConnections(deps, tx, eq(cmsConnections.siteId, siteId));
     found((await tx.delete(sites).where(eq(sites.id, siteId)).returning())[0], 'site');
-    await queue.publish(tx, siteRemoved, { workspaceId: actor.workspaceId, siteId });
+    await deps.queue.publish(tx, siteRemoved, { workspaceId: actor.workspaceId, siteId });
   });
