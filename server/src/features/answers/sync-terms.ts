@@ -8,6 +8,7 @@ import type { Deps } from '../../deps';
 import { DAY, HOUR, later } from '../../platform/clock';
 import { anyOf } from '../../platform/database/columns';
 import type { Tx } from '../../platform/database/database';
+import type { JobRun } from '../../platform/jobs';
 import { GoogleError } from '../../providers/google/errors';
 import { fetchKeywords } from '../../providers/google/keywords';
 import { googleFor } from '../connections/access';
@@ -111,7 +112,11 @@ async function syncLocation(deps: Deps, due: Due) {
 }
 
 /** One request at a time, which leaves the daily metrics most of the quota. */
-export async function syncTerms(deps: Deps, workspace: { workspaceId: string }) {
+export async function syncTerms(
+  deps: Deps,
+  workspace: { workspaceId: string },
+  { signal }: JobRun,
+) {
   const { db, clock, queue } = deps;
   const due = await db.tenant(workspace, (tx) =>
     dueLocations(tx, clock.now())
@@ -123,17 +128,15 @@ export async function syncTerms(deps: Deps, workspace: { workspaceId: string }) 
     // The sweep starts it again.
     if (await isAnyImportRunning(deps)) return;
     await syncLocation(deps, location);
-    if (performance.now() > turnEnds) break;
+    if (performance.now() > turnEnds || signal.aborted) break;
   }
   if (due.length > 0) await queue.enqueue(db.system, syncTermsJob, workspace);
 }
 
 export async function enqueueDueTerms({ db, clock, queue }: Deps) {
   const due = dueLocations(db.system, clock.now()).as('due');
-  for (const workspace of await db.system
-    .selectDistinct({ workspaceId: due.workspaceId })
-    .from(due))
-    await queue.enqueue(db.system, syncTermsJob, workspace);
+  const workspaces = await db.system.selectDistinct({ workspaceId: due.workspaceId }).from(due);
+  await queue.enqueueEach(db.system, syncTermsJob, workspaces);
 }
 
 export const makeTermsDue = ({ db }: Deps, event: { workspaceId: string; locationIds: string[] }) =>
