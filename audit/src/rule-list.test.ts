@@ -24,6 +24,11 @@ const long = 'Emergency plumbing and heating repairs for homes. ';
 const same = { h1: 'Drains', text: long.repeat(5) };
 const local = (body, more = {}) => ({ home: { body }, businesses: [business], ...more });
 const plumber = { '@type': 'Plumber', name: 'Acme', address: '214 Millrace Ave, Alder Falls' };
+function withoutSitemap(status, length) {
+  const links = Array.from({ length }, (_, index) => `/p${index}`);
+  const pages = Object.fromEntries(links.map((path) => [path, page(path)]));
+  return { a: { links }, routes: { ...pages, '/sitemap.xml': { status } } };
+}
 const script = (json) => inHead(`<script type=application/ld+json>${json}</script>`);
 
 /** For each rule, a site that breaks it, then near misses that must not. */
@@ -275,10 +280,7 @@ const cases = {
     linkTo('/x', { '/x': page('/x', { head: robots('noindex') }) }),
   ],
   'sitemap-lists-redirect': [{ routes: { '/b': redirect('/a') } }],
-  'sitemap-missing': [
-    { routes: { '/sitemap.xml': { status: 404 } } },
-    { routes: { '/sitemap.xml': { status: 403 } } },
-  ],
+  'sitemap-missing': [withoutSitemap(404, 30), withoutSitemap(403, 30), withoutSitemap(404, 3)],
   'sitemap-omits-page': [
     { routes: { '/sitemap.xml': sitemap('/', '/a') } },
     linkTo('/tag/x', { '/tag/x': page('/tag/x') }),
@@ -286,7 +288,10 @@ const cases = {
   'snippet-forbidden': [inHead(robots('max-snippet: 0')), inHead(robots('max-snippet:-1'))],
   'social-image-broken': [ogImage(`${origin}/gone.jpg`), ogImage(`${origin}/photo.jpg`)],
   'social-image-relative': [ogImage('/photo.jpg'), ogImage(`${origin}/photo.jpg`)],
-  'social-tags-missing': [{ routes: { '/': page('/').replace('og:title', 'other') } }],
+  'social-tags-missing': [
+    { routes: { '/': page('/', { description: null }).replace('og:title', 'other') } },
+    { routes: { '/': page('/').replace('og:title', 'other') } },
+  ],
   'structured-data-invalid': [
     script('{"a": 1,}'),
     script('/*<![CDATA[*/ [{"a": "two\nlines"}]; /*]]>*/'),
@@ -340,6 +345,14 @@ test('a clean, ordinary site has no issues and scores 100', async () => {
     outcome: 'complete',
   });
 });
+
+test.each(['Sorry, we couldn’t find that', '404 – Nothing found', 'This page isn’t available'])(
+  'a page headed %j is a soft 404',
+  async (h1) => {
+    const { found } = await auditChanged(linkTo('/x', { '/x': page('/x', { h1 }) }));
+    expect(found('link-soft-404')).toHaveLength(1);
+  },
+);
 
 test.each(ruleCatalogue.map(({ id }) => id))('%s', async (id) => {
   const [faulty, ...nearMisses] = cases[id];

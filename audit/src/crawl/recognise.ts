@@ -30,7 +30,9 @@ const notFoundWording = new RegExp(
     '((error )?404 )?((the|this|that) )?(page|file|product|post)? ?(was |is )?not found( 404)?',
     '(the|this|that) page( you .{1,30})? (can ?not|can.t|could not|couldn.t) be found',
     '(the|this|that) page( you .{1,30})? (does not|doesn.t|no longer) exists?',
-    'we (can ?not|can.t|could not|couldn.t) find (the|this|that) page( you .{1,30})?',
+    'we (can ?not|can.t|could not|couldn.t) (seem to )?find (it|that|what you .{1,20}|(the|this|that) page( you .{1,30})?)',
+    '(the|this|that) page (is not|isn.t|is no longer) (available|here)|page (unavailable|not available)',
+    '(it looks like )?nothing (was )?(found|here)( at this location)?',
     '(404 )?(seite nicht gefunden|page (introuvable|non trouvée)|página (no|não) encontrada)',
     '(404 )?(pagina (non trovata|niet gevonden)|страница не найдена|ページが見つかりません)',
   ].join('|')})$`,
@@ -38,7 +40,9 @@ const notFoundWording = new RegExp(
 
 function saysNotFound(text: string): boolean {
   const words = text.toLowerCase().replace(/[\s!.,:()–—-]+/g, ' ');
-  return notFoundWording.test(words.trim().replace(/^((wh)?o+ps|sorry) /, ''));
+  return notFoundWording.test(
+    words.trim().replace(/^(((wh)?o+ps|uh oh|(we.re )?sorry|(error )?404) )+(?!(error|page)$)/, ''),
+  );
 }
 
 /** The whole heading, or a whole part of the title, has to say so: "Fixing 404 errors" does not. */

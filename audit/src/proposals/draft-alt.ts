@@ -1,5 +1,5 @@
 import type { Image } from '../facts/page-facts';
-import { sentencesOf } from './sentences';
+import { isUnreadable, sentencesOf } from './sentences';
 
 export const maxAltLength = 250;
 
@@ -20,7 +20,7 @@ export function draftAlt({ alt, caption, title }: Image): string | null {
   for (const text of [alt, caption, title]) {
     if (!text || isFileName(text) || isPlaceholderAlt(text) || credit.test(text)) continue;
     const draft = text.length > maxAltLength ? sentencesOf(text)[0] : text;
-    if (draft && draft.length <= maxAltLength) return draft;
+    if (draft && !isUnreadable(draft) && draft.length <= maxAltLength) return draft;
   }
   return null;
 }

@@ -13,6 +13,11 @@ test('a title joins the heading, the business and its town, with no words of our
   ]);
 });
 
+test('text that could not be decoded is never proposed', async () => {
+  const a = { title: null, h1: 'Cr\ufffdme br\ufffdl\ufffde to order', text: null };
+  expect(await proposed('title-missing', { a })).toEqual([null]);
+});
+
 test('the town is left out where the page may be about another branch', async () => {
   const branch = (address) => jsonLd({ '@type': 'Plumber', name: 'Acme Plumbing', address });
   const site = {

@@ -5,6 +5,7 @@ import type { Site } from '../site';
 import { draftDescriptions } from './draft-description';
 import { draftTitles } from './draft-title';
 import { Material } from './material';
+import { isUnreadable } from './sentences';
 
 /** Drafts titles and descriptions that no other page has or is offered. */
 export class Proposer {
@@ -43,7 +44,13 @@ export class Proposer {
   private take(drafts: Iterable<string>, part: SnippetPart): string | null {
     for (const draft of drafts) {
       const key = draft.toLowerCase();
-      if (this.taken.has(key) || !fitsSnippet(draft, part) || isTooShort(draft, part)) continue;
+      if (
+        isUnreadable(draft) ||
+        this.taken.has(key) ||
+        !fitsSnippet(draft, part) ||
+        isTooShort(draft, part)
+      )
+        continue;
       this.taken.add(key);
       return draft;
     }

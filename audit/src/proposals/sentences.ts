@@ -5,3 +5,6 @@ const sentenceEnd =
 export const sentencesOf = (text: string) => text.split(sentenceEnd).filter(Boolean);
 
 export const isWholeSentence = (text: string) => /[.!?。！？।؟]["”’)]?$/.test(text);
+
+/** It holds a character that the page's stated encoding could not give, which must not be written back. */
+export const isUnreadable = (text: string) => text.includes('\ufffd');

@@ -1,25 +1,5 @@
-import { fold, spellings, wordsOf } from './words';
-
-export const streetTypes = spellings(`st street str saint, rd road, ave avenue av, blvd boulevard
-  bvd boul bd, dr drive drv doctor, ln lane, ct court crt, pl place, sq square, ter terrace terr tce,
-  cres crescent cr, cl close, cir circle, pkwy parkway pky pwy, hwy highway, fwy freeway, expy expressway expwy,
-  tpke turnpike, trl trail tr, way wy, pde parade, cct circuit, esp esplanade, gdns gardens, gr grove grv,
-  plz plaza, aly alley, rte route rt, xing crossing, mews, row, walk, quay, loop, pike, broadway bway,
-  rue, ch chemin, cswy causeway, cv cove, mall`);
-
-// These lead with the whole word, so that "Lk View" and "Lakeview" run together alike.
-export const directions = spellings(`north n nth nord, south s sth sud, east e est estate,
-  west w ouest o, northeast ne, northwest nw, southeast se, southwest sw`);
-
-const otherWords = spellings(`mount mt, fort ft, point pt, heights hts, center centre ctr, park pk,
-  sainte ste, junior jr, great gt, industrial ind, house hse, springs spgs, beach bch, business bus,
-  junction jct, ridge rdg, valley vly, lake lk, mountain mtn, creek crk, village vlg, hill hl,
-  extension ext, bypass byp, green grn, station stn, market mkt, upper upr, lower lwr, little lt,
-  harbor harbour hbr, corner cnr, township twp, island is, spring spg, bridge br, view vw, on upon,
-  1 first one, 2 second two, 3 third three, 4 fourth four, 5 fifth five, 6 sixth six,
-  7 seventh seven, 8 eighth eight, 9 ninth nine, 10 tenth ten, 11 eleventh, 12 twelfth,
-  13 thirteenth, 14 fourteenth, 15 fifteenth, 16 sixteenth, 17 seventeenth, 18 eighteenth,
-  19 nineteenth, 20 twentieth`);
+import { directions, ordinals, placeWords, streetTypes } from './abbreviations';
+import { fold, wordsOf } from './words';
 
 const tens = ['twenty', 'thirty', 'forty', 'fifty', 'sixty', 'seventy', 'eighty', 'ninety'];
 
@@ -29,6 +9,9 @@ const phrases: [RegExp, string][] = [
   [/\bus\W+(highway|hwy|route|rte?)\b/g, 'us'],
   [/\bstate (highway|hwy|route|rte?|road|rd)\b/g, 'sr'],
   [/\b(county|co)\W+(road|rd)\b/g, 'cr'],
+  [/\bfarm(?:[ -]to[ -]market)?(?: (?:road|rd))?(?= \d)|\bfm (?:road|rd)\b/g, 'fm'],
+  [/\brural (route|rte?)\b/g, 'rr'],
+  [/(?<=^ ?\d+ )no\b/g, 'north'],
   [/\bo (?=\p{L}{3})/gu, 'o'],
   [/\binterstate\b/g, 'i'],
   [/\bmartin luther king\b/g, 'mlk'],
@@ -42,12 +25,15 @@ export function addressWords(text: string) {
     .replace(
       new RegExp(`\\b(${tens.join('|')})[ -](\\w+)`, 'g'),
       (whole, ten: string, one: string) =>
-        otherWords.get(one)?.length === 1
-          ? `${tens.indexOf(ten) + 2}${otherWords.get(one)}`
-          : whole,
+        ordinals.get(one)?.length === 1 ? `${tens.indexOf(ten) + 2}${ordinals.get(one)}` : whole,
     );
   return wordsOf(plain).map(
-    (word) => streetTypes.get(word) ?? directions.get(word) ?? otherWords.get(word) ?? word,
+    (word) =>
+      streetTypes.get(word) ??
+      directions.get(word) ??
+      ordinals.get(word) ??
+      placeWords.get(word) ??
+      word,
   );
 }
 
@@ -102,17 +88,18 @@ const postalCodes: Record<string, string> = {
 export const postalCodePattern = (country: string | null) =>
   String.raw`\b(?:${postalCodes[country ?? ''] ?? String.raw`\d{4,6}`})\b`;
 
-const unitId = String.raw`(?:[a-z]-?)?\d+(?:-?[a-z]\b|-\d+)?|[a-z]\b`;
-const unitNames =
-  'suites?|ste|units?|apt|apartment|flat|shop|room|rm|office|bureau|local|space|spc|studio|bay(?= \\d)';
+const unitId = String.raw`(?:[a-z]-?)?\d+(?:-?[a-z]\b|-\d+|(?: ?[-–&] ?| and )\d+(?=,|$))?|[a-z]\b`;
+const unitNames = String.raw`suites?|ste|unit[sé]?|apt|app|apartment|flat|shops?|room|rm|office|ofc|bureau|local|space|spc|studio|kiosk|ksk|tenancy|tncy|factory|fcty|(?:bay|shed|stall|lot)(?= \d)`;
+const floorNames = ['ground', ...ordinals.keys()].filter((word) => /(st|nd|rd|th)$/.test(word));
 
 /** Each kind of part of a building, and the patterns that capture which one it is. */
 export const subpremises = {
   floor: [
-    String.raw`\b(\d+(?:st|nd|rd|th)|ground|first|second|third|fourth|fifth) (?:floor|flr?)\b`,
+    String.raw`\b(\d+(?:st|nd|rd|th)|${floorNames.join('|')}) (?:floor|flr?|level)\b`,
+    String.raw`\b(\d+)(?:er|e|[eè]me) [ée]tage\b`,
     String.raw`\b(?:(?:floor|flr?|level|lvl)\.? ?|l(?=\d+\b))(\d{1,3})\b`,
   ],
-  building: [String.raw`\b(?:building|bldg|block)\.? (${unitId})`],
+  building: [String.raw`\b(?:building|bldg|bld|block|blk|blck)\.? (${unitId})`],
   box: [String.raw`\b(?:g?p\.? ?o\.? ?|post office )?box #?(\d+)`],
   unit: [
     String.raw`(?:\b(?:${unitNames})(?![a-z])\.? ?(?:#|no\.? )?|#|\bu(?= ?\d)|(?<=\d.{3,60}, ?)no\. ?(?=\d+,|\d+$)) ?(${unitId})`,

@@ -1,13 +1,12 @@
 import type { PostalAddress } from '../profile';
+import { directions, streetTypes } from './abbreviations';
 import {
   addressWords,
   countryNames,
-  directions,
   joinWords,
   key,
   postalCodePattern,
   regionNames,
-  streetTypes,
   subpremises,
 } from './address-words';
 
@@ -38,7 +37,7 @@ function read(address: string, country: string | null) {
   for (const [kind, patterns] of Object.entries(subpremises)) {
     for (const pattern of patterns) {
       rest = rest.replace(new RegExp(pattern, 'gi'), (_, id: string) => {
-        parts.push(`${kind} ${key(id.replace(/^0+(?=\d)/, ''))}`);
+        parts.push(`${kind} ${key(id.replace(/^0+(?=\d)/, '').replace(/&| and /i, '-'))}`);
         return COMMA;
       });
     }
@@ -85,6 +84,13 @@ function spellingsOfLine(words: string[], region: string, country: string | null
   const [number = '', second = '', ...name] = words;
   // A state's road is also called by the state: "NJ-17".
   const spellings = [words, words.map((word) => (word === 'sr' ? region : word))];
+  // "Cedar Ridge" is also run together as "Cedaridge".
+  spellings.push(
+    words
+      .join(' ')
+      .replace(/(?<=\p{L}{3})(\p{L}) \1(?=\p{L}{3})/gu, '$1')
+      .split(' '),
+  );
   // Queens writes its house numbers as "37-12" or "3712".
   if (/^\d{1,3} \d\d$/.test(`${number} ${second}`) && region === 'ny') {
     spellings.push([number + second, ...name]);
@@ -102,8 +108,9 @@ function spellingsOfLine(words: string[], region: string, country: string | null
 
 /** Beside the right postal code, "Newcastle" is Newcastle upon Tyne, and "Quebec City" is Québec. */
 function spellingsOfTown(town: string, hasOurCode: boolean) {
-  const short = town.replace(/^city of |[ -](city|(up)?on[ -].+|under[ -].+)$/gi, '');
-  return (hasOurCode ? [town, short, `${short} city`, `city of ${short}`] : [town])
+  const short = town.replace(/^city of |[ -](city|cbd|(up)?on[ -].+|under[ -].+)$/gi, '');
+  const longer = ['city', 'cbd', 'city centre', 'town centre'].map((end) => `${short} ${end}`);
+  return (hasOurCode && town ? [town, short, ...longer, `city of ${short}`] : [town])
     .map(key)
     .filter(Boolean);
 }

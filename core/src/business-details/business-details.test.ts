@@ -25,6 +25,12 @@ test.each([
   ],
   ['Ste 4\n12 Main St\nSalem, OR 97301', 'Ste 4, 12 Main St, Salem, OR 97301', true],
   ['12 Main St Ste 4\n(503) 555-0142\nLicence 20431', '12 Main St Ste 4', true],
+  ['At 12 Main St #4, Salem, OR. Call Today', '12 Main St #4, Salem, OR', true],
+  ['At 12 Main St #4, Salem. Free Parking', '12 Main St #4, Salem', true],
+  ['12 Main St #4, Salem, OR. Licence 20431', '12 Main St #4, Salem, OR', true],
+  ['12 Main St #4, St. Paul, MN. Call Today', '12 Main St #4, St. Paul, MN', false],
+  ['12 Main St #4, Salem. We have served 10000 people', '12 Main St #4, Salem', true],
+  ['12 main st #4, eugene, or 97401', '12 main st #4, eugene, or 97401', false],
   ['12 Main St Ste 4 Eugene OR', '12 Main St Ste 4 Eugene OR', false],
   [
     '9 Elm Rd, Eugene, OR 97401\n21 Main St #4, Salem, OR 97301',

@@ -1,6 +1,7 @@
 import { formatAddress, type PostalAddress } from '../profile';
+import { streetTypes } from './abbreviations';
 import { sameAddress } from './address';
-import { addressWords, postalCodePattern, streetTypes, subpremises } from './address-words';
+import { addressWords, postalCodePattern, subpremises } from './address-words';
 import { closest, type Finding } from './words';
 
 const MAX_LENGTH = 140;
@@ -17,9 +18,14 @@ const street = new RegExp(
     String.raw`(?: (?:[ns][ew]?|[ew]|north|south|east|west)\b\.?)?(?:[,\s]{1,2}${subpremise}){0,3}`,
   'iu',
 );
-const place = String.raw`\p{Lu}[\p{L}.'’-]*(?: \p{Lu}[\p{L}.'’-]*){0,3}`;
+// A full stop ends the sentence, unless it follows initials or a word such as "Ft.".
+const placeWord = String.raw`(?:(?:\p{Lu}\.){2}(?! \p{Lu})|(?:\p{Lu}\.)?\p{Lu}[\p{L}'’-]*)`;
+const leadingWord = String.raw`(?:(?:[NSEW]|[SFMP][Tt]|S[Tt][Ee])\.|${placeWord}) `;
+const place = `(?:${leadingWord}){0,3}${placeWord}`;
 const places = new RegExp(String.raw`^[ \n]${place},? [A-Z]{2,3}\b|^(?:, ?${place}){0,2}`, 'u');
-const phoneOrSentence = /\d{3}[-. )]+\d{3}[-. ]\d{3}|[:!?@]|\b(?:call|phone|tel|open|or|at)\s/;
+const phoneOrProse =
+  /\d{3}[-. )]+\d{3}[-. ]\d{3}|[:!?@]|\b(?:call|phone|tel|open|at|or(?! \d{5}))\s/;
+const newSentence = /, [A-Z]{2,3}\. [A-Z][a-z]|\. [A-Z][a-z]* (?!upon |on |under )[a-z]/;
 
 /** Where an address that goes on like this ends: at its postal code, else after its town. */
 function lengthOf(text: string, postalCode: RegExp, firstWord: string | undefined) {
@@ -27,7 +33,8 @@ function lengthOf(text: string, postalCode: RegExp, firstWord: string | undefine
   if (named === undefined && addressWords(text.slice(0, 30))[0] !== firstWord) return 0;
   const code = postalCode.exec(text);
   const upToCode = text.slice(0, code ? code.index + code[0].length : 0);
-  if (code && !phoneOrSentence.test(upToCode)) return upToCode.length;
+  const isInterrupted = phoneOrProse.test(upToCode) || newSentence.test(upToCode);
+  if (code && !isInterrupted) return upToCode.length;
   const length = (named ?? /^[^,\n.]*/.exec(text)?.[0] ?? '').length;
   return length + (places.exec(text.slice(length))?.[0].length ?? 0);
 }

@@ -20,6 +20,7 @@ const dialled = (phone: string) =>
 /** The number in E.164 form, without an extension. Null for text that is no phone number. */
 export function phoneKey(phone: string, country: string | null): string | null {
   const plain = phone
+    .replace(/[·•∙]/g, ' ')
     .replace(/\b(poste|option|opt)\b/i, 'ext')
     .replace(/^00 ?(?=1\D?[2-9]\d\d\D)/, '+');
   const parsed = parsePhoneNumberFromString(dialled(plain), region(country));

@@ -11,13 +11,17 @@ export const isHealthBusiness = (categories: Category[]) =>
   categories.some(({ id }) => HEALTH.test(id) && !NOT_HEALTH.test(id));
 
 const CARE = `visits?|appointments?|treatments?|procedures?|surger(?:y|ies)|operation|exam(?:ination)?s?|check-? ?ups?|cleanings?|consultations?|sessions?|therapy|care|recovery|results?|diagnosis|condition|symptoms?|pain|injury|prescriptions?|medications?|records?|chart|x-?rays?|scans?|tests?|bill|insurance|stay|case|teeth|tooth|smile|gums|crowns?|fillings?|braces|implants?|root canal|extractions?|whitening|veneers|dentures|pregnancy|doctor|dentist|hygienist|therapist|surgeon|nurse|experience|time with us`;
+const TREATMENTS = `root canal|crowns?|fillings?|implants?|braces|invisalign|aligners|veneers|dentures|extraction|tooth|x-?rays?|surgery|injections?|stitches|diagnosis|prescription|medication`;
 const YOU = `you(?:['’](?:re|ve|d))?`;
 
 const confirmations = [
   `(?:your|his|her) (?:[\\p{L}'’-]{1,20} ){0,2}(?:${CARE})`,
   `(?:being|been|as|having you as|${YOU}(?: are| were)?(?: not| never)?) (?:such )?(?:an?|our|one of our) (?:[\\p{L}-]{1,20} ){0,2}(?:patients?|clients?)`,
-  `patients like you`,
-  `(?:see|seeing|saw|seen|treat|treating|treated|examined|examining|diagnosed|prescribed|(?:caring|cared|care) for|(?:take|taking|took) (?:good |great )?care of|operated on|(?:have|having|welcome|welcoming)(?= you (?:back|in|here|again))) you`,
+  `patients like you|having you(?: [\\p{L}]{1,20}){1,4} as (?:our )?patients|part of (?:our|the) (?:[\\p{L}]{1,20} ){0,2}family`,
+  `(?:the|that|those|these) (?:[\\p{L}-]{1,20} )?(?:${TREATMENTS})`,
+  `your (?:son|daughter|child(?:ren)?|kids?|baby|little one|husband|wife|mother|father|mum|mom|dad)`,
+  `${YOU} (?:are |were |have )?(?:now )?(?:healing|healed|recovering|recovered|pain.free|in pain|arrived|waited|had to wait|kept waiting|refused|declined|booked|paid)`,
+  `(?:see|seeing|saw|seen|meet|meeting|met|refunded|billed|charged|treat|treating|treated|examined|examining|diagnosed|prescribed|(?:caring|cared|care) for|(?:take|taking|took) (?:good |great )?care of|operated on|(?:have|having|welcome|welcoming)(?= you (?:back|in|here|again))) you`,
   `${YOU} (?:last |first |recently |had |have |were |was )?(?:visited|came (?:in|to|by)|come (?:in|back)|attended|missed|cancell?ed|seen|treated|diagnosed|prescribed|referred|admitted|charged|billed|chose|trusted)`,
   `${YOU} (?:had|have had|needed|received) (?:an? |the |such an? )?(?:[\\p{L}-]{1,20} ){0,2}(?:${CARE})`,
   `for (?:choosing|visiting|trusting|coming (?:in|to|by))`,

@@ -22,7 +22,9 @@ const JOINED_PREFIX =
 
 /** The parts of a name that could identify someone. An initial cannot. */
 function partsOf(name: string | null) {
-  const parts = wordsOf(name ?? '').map(({ text }) => fold(text));
+  // A display name such as "SamO1987" starts with a first name.
+  const firstName = /^\p{Lu}\p{Ll}{2,}(?=\p{Lu}|\d)/u.exec(name ?? '')?.[0] ?? '';
+  const parts = wordsOf(`${name ?? ''} ${firstName}`).map(({ text }) => fold(text));
   return parts.flatMap((part) => {
     if (!isUnspaced(part))
       return part.length > 1 && !TITLES.has(part) && /\D/.test(part) ? part : [];

@@ -43,8 +43,8 @@ export const openings: Record<Mood, Record<Tone, string[]>> = {
       'Thank you for your feedback.',
       'We appreciate your candid review.',
       'Thank you for taking the time to review us.',
-      'We have read your review with attention.',
-      'Many thanks for this assessment.',
+      'Thank you for sharing your thoughts.',
+      'Many thanks for your comments.',
     ],
     brief: [
       'Thanks for the feedback.',
@@ -57,17 +57,17 @@ export const openings: Record<Mood, Record<Tone, string[]>> = {
   unhappy: {
     warm: [
       'We’re so sorry to see this.',
-      'This is hard to see, and we’re sorry.',
+      'Thank you for telling us. We’re very sorry.',
       'Thank you for speaking up. We’re truly sorry to hear it.',
-      'We’re really sorry to get a review like this.',
+      'We’re really sorry to hear this.',
       'We never want anyone to feel let down, and we take this to heart.',
     ],
     professional: [
       'Thank you for bringing this to our attention.',
-      'We are sorry to receive this feedback, and we take it seriously.',
-      'We regret to see this review, and appreciate your candor.',
+      'We are sorry to hear this, and we take it seriously.',
+      'We are sorry to learn of this, and appreciate your candor.',
       'Thank you for your review. We take concerns seriously.',
-      'We are sorry to read this, and give it our full attention.',
+      'We are sorry to read this. It has our full attention.',
     ],
     brief: [
       'Sorry to hear this.',
@@ -181,7 +181,7 @@ export const farewells: Record<Tone, string[]> = {
     'We value your business.',
     'We hope to be of service again.',
     'Your support is much valued.',
-    'It would be a pleasure to help again.',
+    'We would be glad to help again.',
   ],
   brief: [
     'See you soon.',
@@ -192,11 +192,25 @@ export const farewells: Record<Tone, string[]> = {
   ],
 };
 
+/** The two sentences of a reply to someone grateful who has had a death in the family. */
+export const condolences = [
+  [
+    'Thank you for taking the time to write at such a difficult moment.',
+    'We are touched by these kind words.',
+    'It means a great deal that you thought of us.',
+  ],
+  [
+    'We are so sorry for your loss.',
+    'Our thoughts are with you.',
+    'Please accept our deepest sympathy.',
+  ],
+];
+
 export const healthFarewells = [
-  'Kind words mean a lot to the whole team.',
+  'Kind words mean a lot to everyone here.',
   'Feedback like this encourages all of us.',
   'We’re proud to serve this community.',
-  'Good reviews help others in the community find us.',
+  'We’ll share this with the whole team.',
   'All the best from everyone here.',
 ];
 

@@ -28,6 +28,7 @@ describe('the privacy guard', () => {
     ['김민준', '민준님 감사합니다', ['민준']],
     ['محمد', 'شكرا لمحمد', ['لمحمد']],
     ['प्रिया', 'धन्यवाद प्रिया', ['प्रिया']],
+    ['SamO1987', 'Thanks Sam!', ['Sam']],
     [null, 'A Google User', []],
   ])('looks for %s in %j', (author, text, expected) => {
     expect(found(text, author)).toEqual(expected);
@@ -55,6 +56,15 @@ describe('the privacy guard', () => {
     'Sorry that you had a painful extraction.',
     'Hope you are feeling better.',
     'Gracias por su visita.',
+    'We love having you and the kids as patients.',
+    'Glad we could fix that chipped tooth.',
+    'Sorry you had to wait on Tuesday.',
+    'So glad you are healing well.',
+    'It was a pleasure meeting you.',
+    'Your son was so brave!',
+    'You arrived 20 minutes late.',
+    'Thanks for being part of our dental family.',
+    'We refunded you in full.',
   ])('warns only a health business of %j', (text) => {
     expect([found(text, null, true).length > 0, found(text, null)]).toEqual([true, []]);
   });

@@ -83,20 +83,29 @@ export const redact = (text: string, author: string | null) =>
     text,
   );
 
+/** Takes out a name that addresses the reviewer. Elsewhere, its sentence would make no sense without it. */
+function withoutAddress(text: string, name: Span) {
+  const before = text.slice(0, name.start).replace(/\b(?:mrs?|ms|miss|dr)\.? +$/i, '');
+  const after = text.slice(endOf(name));
+  const standsAlone = /^ *(?:[,.!?:;–—]|\n|$)/.test(after);
+  if (/(?:^|[.!?] +|\n)$/.test(before) && standsAlone) {
+    return (
+      before + after.replace(/^[ ,.!?:;–—]*(\p{L}?)/u, (_, first: string) => first.toUpperCase())
+    );
+  }
+  const isGreeted =
+    /\b(?:hi|hello|hey|dear|thanks|thank you) +$/i.test(before) && !/^['’]/.test(after);
+  const isAddressed =
+    isGreeted || (standsAlone && /(?:,|\b(?:so much|again|sorry)) +$/i.test(before));
+  return isAddressed ? before.replace(/,? +$/, '') + after : text;
+}
+
 /** The writer's own words without the name, and without sentences that raise other concerns. */
 export function withoutConcerns(text: string, context: PrivacyContext) {
-  const names = findConcerns(text, context)
+  const sentences = findConcerns(text, context)
     .filter(({ kind }) => kind === 'name')
-    .map((name) => {
-      const lead = /,? *(?:\b(?:mrs?|ms|miss|dr)\.? +)?$/i.exec(text.slice(0, name.start))![0];
-      return { text: lead + name.text, start: name.start - lead.length };
-    });
-  const sentences = replaceSpans(text, names, '')
+    .reduceRight(withoutAddress, text)
     .replace(/^Dear,/, 'Hello,')
-    .replace(
-      /(^|[.!?] |\n)[,.!:]? *(\p{L})/gu,
-      (_, stop: string, first: string) => stop + first.toUpperCase(),
-    )
     .split(/(?<=[.!?]\s|\n)/);
   return sentences
     .filter((sentence) => findConcerns(sentence, context).length === 0)

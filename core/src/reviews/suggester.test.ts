@@ -32,6 +32,13 @@ describe('topics', () => {
     ['The place could do with a proper clean.', [], ['cleanliness']],
     ['Can’t wait to come back! A little pricey, though.', [], ['price']],
     ['The waiter kind of ignored us.', [], ['staff']],
+    ['Not only friendly but also fast.', ['staff', 'waiting'], []],
+    ['Could have been more helpful. The food was far from good.', [], ['staff', 'quality']],
+    ['I wish the staff were friendly. It used to be clean and tidy.', [], []],
+    ['Other garages were expensive and rude, this one is honest.', ['staff'], []],
+    ['I thought it would be expensive but it was a bargain.', ['price'], []],
+    ['The slow cooked lamb and sticky toffee pudding were worth waiting for.', [], []],
+    ['Not the cleanest place, and not cheap either.', [], ['cleanliness', 'price']],
     ['I had a cleaning on Tuesday.', [], []],
   ])('%s', (text, praised, faulted) => {
     expect(readTopics(text)).toEqual({ praised, faulted });
@@ -52,6 +59,18 @@ describe('the bundled suggester', () => {
     const glad = bundledSuggestion(request({ translation }));
     expect(uses(glad, phrases.topicLines.staff.praised)).toBe(true);
     expect(glad).not.toMatch(/sorry|wait is|delay/i);
+  });
+
+  it.each([
+    [4, 'My carpets were filthy and now look new.', phrases.farewells.warm, /sorry|concerns/i],
+    [4, 'Great food but a little pricey.', phrases.topicLines.price.faulted, /call us/],
+    [5, 'So kind when we had to put our dog to sleep.', phrases.condolences[1], /!|again|soon/],
+    [5, 'Terrible service, never again.', phrases.openings.mixed.warm, /!/],
+    [1, 'Amazing staff, delicious food!', phrases.openings.mixed.warm, /sorry/],
+  ])('answers %i stars and %j in kind', (rating, text, lines, unfit) => {
+    const reply = bundledSuggestion(request({ rating, text }));
+    expect(lines.filter((line) => reply.includes(line))).toHaveLength(1);
+    expect(reply).not.toMatch(unfit);
   });
 
   it.each([1, 3, 5])('finds 20 wordings for a bare rating of %i', (rating) => {
@@ -126,6 +145,8 @@ describe('the bundled suggester', () => {
 describe('neutral wording', () => {
   it.each([
     ['Hi Ada, thanks for the review.', 'Hi, thanks for the review.'],
+    ['Ms. Quill, we open at 9 a.m. on Mondays.', 'We open at 9 a.m. on Mondays.'],
+    ['Thank you all for the kind words. We read Ada’s too.', 'Thank you all for the kind words.'],
     ['Ada, thank you. Glad you liked it, Ms. Quill!', 'Thank you. Glad you liked it!'],
     [
       'We are sorry to hear of this and want to help. We rang 415-555-0199.',

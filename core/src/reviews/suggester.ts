@@ -2,7 +2,7 @@ import { nameWords } from './names';
 import * as phrases from './phrases';
 import { findConcerns, isSafeSuggestion, withoutConcerns, type PrivacyContext } from './privacy';
 import type { Tone } from './reply';
-import { readTopics } from './topics';
+import { hasReservation, readTopics, speaksOfLoss, warnsOthersOff } from './topics';
 
 export interface SuggestionRequest extends PrivacyContext {
   rating: number | null;
@@ -32,17 +32,23 @@ export function finishSuggestion(body: string, context: PrivacyContext) {
 export const repeats = (body: string, { avoid, signOff }: SuggestionRequest) =>
   avoid.some((earlier) => earlier === body || earlier === `${body}\n\n${signOff}`);
 
-function moodOf(rating: number | null): phrases.Mood {
+/** Where the words plainly go against the stars, neither cheer nor an apology is safe. */
+function moodOf(rating: number | null, words: string): phrases.Mood {
   if (rating === null || rating === 3) return 'mixed';
-  return rating > 3 ? 'pleased' : 'unhappy';
+  const { praised, faulted } = readTopics(words);
+  if (rating > 3) return praised.length === 0 && warnsOthersOff(words) ? 'mixed' : 'pleased';
+  const isAllPraise = praised.length > 1 && faulted.length === 0 && !hasReservation(words);
+  return isAllPraise ? 'mixed' : 'unhappy';
 }
 
 /** For each sentence of the reply, the wordings to choose from. */
 function outline({ rating, text, translation, tone, business }: SuggestionRequest): string[][] {
-  const mood = moodOf(rating);
-  const { praised, faulted } = readTopics(translation ?? text ?? '');
-  // The stars outrank our reading of the words: no apology for five, no cheer for one or two.
-  const faults = rating === 5 ? [] : faulted;
+  const words = translation ?? text ?? '';
+  const mood = moodOf(rating, words);
+  if (mood === 'pleased' && speaksOfLoss(words)) return phrases.condolences;
+  const { praised, faulted } = readTopics(words);
+  // In a good review, "filthy" or "broken" is usually what the business was called in to mend.
+  const faults = mood !== 'pleased' || (rating === 4 && hasReservation(words)) ? faulted : [];
   const praise = mood === 'unhappy' ? [] : praised.slice(0, faults.length > 0 ? 1 : 2);
   const points = [
     ...praise.map((topic) => [topic, 'praised'] as const),
