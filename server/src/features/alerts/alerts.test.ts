@@ -4,6 +4,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { startTestServer } from '../../../test/server';
 import { DAY, MINUTE } from '../../platform/clock';
+import { reviewsChanged } from '../reviews/events';
 import { raiseAlerts } from './raise';
 
 let t;
@@ -35,9 +36,14 @@ const news = ({ workspaceId, locations }, changes = {}) => ({
   ...changes,
 });
 
+async function endPoll({ workspaceId }) {
+  await t.deps.queue.publish(t.deps.db.system, reviewsChanged, { workspaceId, locationIds: [] });
+  await t.settle();
+}
+
 async function raise(...alerts) {
   await t.deps.db.tenant(alerts[0], (tx) => raiseAlerts(t.deps, tx, alerts));
-  await t.settle();
+  await endPoll(alerts[0]);
 }
 
 const titles = async (api, query) =>
@@ -129,7 +135,7 @@ describe('the inbox', () => {
     await t.deps.db.tenant(southOnly, (tx) =>
       raiseAlerts(t.deps, tx, [news(owner, { title: 'By South', locationId: south })]),
     );
-    await t.settle();
+    await endPoll(owner);
 
     expect([await titles(member.api), pushed(member.token)]).toEqual([['North'], ['North']]);
     expect(await titles(owner.api)).toHaveLength(5);
@@ -179,6 +185,17 @@ describe('push', () => {
       { title: '6 new alerts', body: '5 review alerts, 1 order update', data: { kind: 'summary' } },
     ]);
     expect(await titles(user.api)).toHaveLength(11);
+  });
+
+  it('counts the reviews of one poll together, though it stores them one by one', async () => {
+    const user = await onboard();
+    for (let count = 0; count < 6; count++) {
+      const alert = news(user);
+      await t.deps.db.tenant(alert, (tx) => raiseAlerts(t.deps, tx, [alert]));
+      await t.settle();
+    }
+    await endPoll(user);
+    expect(pushed(user.token)).toEqual(['6 new alerts']);
   });
 
   it('shortens a long alert to fit', async () => {

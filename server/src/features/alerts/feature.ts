@@ -2,6 +2,7 @@ import { alertsApi } from '@local-seo/core/api/alerts';
 
 import { implement, onEvent, onJob, onSchedule, type Feature } from '../../platform/feature';
 import { locationsPurged } from '../locations/events';
+import { reviewsChanged } from '../reviews/events';
 import { readReceipts, registerToken } from './devices';
 import { pushAlertsJob } from './events';
 import {
@@ -12,7 +13,7 @@ import {
   removeGoogleAlerts,
   removeOldAlerts,
 } from './inbox';
-import { enqueueDuePushes, pushAlerts } from './push';
+import { enqueueDuePushes, pushAlerts, releaseReviewPushes } from './push';
 import { changeSettings, getSettings } from './settings';
 
 export const alertsFeature: Feature = {
@@ -28,6 +29,7 @@ export const alertsFeature: Feature = {
   }),
   jobs: [
     onJob(pushAlertsJob, pushAlerts),
+    onEvent(reviewsChanged, 'push-review-alerts', releaseReviewPushes),
     onEvent(locationsPurged, 'purge-alerts', removeGoogleAlerts),
     onSchedule('* * * * *', 'sweep-pushes', enqueueDuePushes),
     onSchedule('*/15 * * * *', 'read-push-receipts', readReceipts),

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, lte } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte } from 'drizzle-orm';
 
 import type { Deps } from '../../deps';
 import { HOUR, later, MINUTE } from '../../platform/clock';
@@ -49,6 +49,25 @@ export async function pushAlerts(deps: Deps, { workspaceId }: { workspaceId: str
     .where(and(eq(alerts.workspaceId, workspaceId), lte(alerts.pushDueAt, deps.clock.now())));
   for (const { userId } of due) await pushWaiting(deps, workspaceId, userId);
 }
+
+export const releaseReviewPushes = (
+  { db, clock, queue }: Deps,
+  { workspaceId }: { workspaceId: string },
+) =>
+  db.system.transaction(async (tx) => {
+    const now = clock.now();
+    const { rowCount } = await tx
+      .update(alerts)
+      .set({ pushDueAt: now })
+      .where(
+        and(
+          eq(alerts.workspaceId, workspaceId),
+          eq(alerts.kind, 'review'),
+          gt(alerts.pushDueAt, now),
+        ),
+      );
+    if (rowCount) await queue.enqueue(tx, pushAlertsJob, { workspaceId });
+  });
 
 export async function enqueueDuePushes({ db, clock, queue }: Deps) {
   const due = await db.system

@@ -3,13 +3,15 @@ import type { AlertTarget } from '@local-seo/core/api/alerts';
 import { hasRole, type Role } from '@local-seo/core/roles';
 
 import type { Deps } from '../../deps';
-import { later } from '../../platform/clock';
+import { later, MINUTE } from '../../platform/clock';
 import type { Tx } from '../../platform/database/database';
 import { pushAlertsJob } from './events';
 import { alerts } from './schema';
 import { listRecipients } from './settings';
 
 const ROWS_PER_INSERT = 1000;
+/** A poll stores one location at a time. Its alerts wait for its end, or this long, to be counted together. */
+const HOLD_REVIEWS = MINUTE;
 
 export interface NewAlert {
   workspaceId: string;
@@ -57,6 +59,7 @@ export async function raiseAlerts(deps: Deps, tx: Tx, news: NewAlert[]) {
           .filter((member) => member.mightSee(alert.locationId))
           .map(({ userId }) => ({ ...alert, userId })),
       );
-    await deliver(deps, tx, workspaceId, rows);
+    const holdMs = rows.every(({ kind }) => kind === 'review') ? HOLD_REVIEWS : 0;
+    await deliver(deps, tx, workspaceId, rows, holdMs);
   }
 }
