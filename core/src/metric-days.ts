@@ -11,7 +11,7 @@ export type Totals = Record<Metric, number>;
 
 const WIDTH = storedMetrics.length;
 
-export const dayCount = (days: MetricDays) => days.counts.length / WIDTH;
+const dayCount = (days: MetricDays) => days.counts.length / WIDTH;
 
 function totalsAt(counts: ArrayLike<number>, row: number): Totals {
   const at = (column: number) => counts[row * WIDTH + column]!;

@@ -27,7 +27,7 @@ const figureSchema = z.object({
 });
 export type Figure = z.output<typeof figureSchema>;
 
-export const figuresSchema = z.object(byMetric(() => figureSchema));
+const figuresSchema = z.object(byMetric(() => figureSchema));
 
 const periodSchema = z.object({
   range: dayRangeSchema,

@@ -51,7 +51,6 @@ const activitySchema = z.object({
   locationTitle: z.string().nullable(),
   at: instantSchema,
 });
-export type ActivityEntry = z.output<typeof activitySchema>;
 
 const apiTokenSchema = z.object({
   id: idSchema,
