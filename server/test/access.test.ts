@@ -54,15 +54,24 @@ const byLocation = ({ query, body, ...rest }, { locationId: location }) => [
   ...(body?.group ? [{ ...rest, body: { ...body, group: undefined, location } }] : []),
 ];
 
+/** Words that an intruder types and may keep as their own would look like a leak. */
+const withIdsOnly = (request) =>
+  JSON.parse(
+    JSON.stringify(request)
+      .replaceAll(w.name, 'intruder')
+      .replaceAll(w.south.spareWebsite.url, t.website.url),
+  );
+
 /** Sends `theirs` as someone outside it, whole and then under a path of the intruder's `own`. */
 async function expectKeptOut(api, key, { theirs, own, branch, traces }) {
-  const attempts = [theirs, ...byLocation(theirs, branch)];
-  if (own?.params) attempts.push({ ...theirs, params: own.params });
+  const whole = key === 'POST /groups/match' ? theirs : withIdsOnly(theirs);
+  const attempts = [whole, ...byLocation(whole, branch)];
+  if (own?.params) attempts.push({ ...whole, params: own.params });
   const changes = await changesOf(async () => {
     for (const request of attempts) {
       const reply = await call(api, key, request);
-      expect(leaks(traces, reply, request), reply.body).toEqual([]);
-      if (request === theirs && theirs.params)
+      expect(leaks(traces, reply, request)).toEqual([]);
+      if (request === whole && theirs.params)
         expect(reply.status, reply.body).toBeOneOf([400, 403, 404, 409]);
     }
   });
@@ -70,11 +79,7 @@ async function expectKeptOut(api, key, { theirs, own, branch, traces }) {
 }
 
 test('there is a valid request for every operation, and for no other', () => {
-  expect(
-    Object.keys(validRequests)
-      .filter((key) => operations.some((o) => o.key === key))
-      .sort(),
-  ).toEqual(operations.map(({ key }) => key).sort());
+  expect(Object.keys(validRequests).sort()).toEqual(operations.map(({ key }) => key).sort());
 });
 
 test('only these operations are public, and a viewer’s only writes ask for a sync', () => {
@@ -217,6 +222,7 @@ describe.each(operations)('$key', (operation) => {
     const all = await expectSuccess(api, key, {});
     expect(w.south.traces.find(all.text)).toEqual([]);
     if (key === 'GET /reports/pdf') return;
-    expect(all.body).toBe((await expectSuccess(w.members.manager.api, key, request)).body);
+    const { body } = await expectSuccess(w.members.manager.api, key, request);
+    expect(all.body).toBe(body.replaceAll(`group=${w.north.groupId}`, 'location=all'));
   });
 });

@@ -23,7 +23,8 @@ export async function startServerFor(
   workspaces: number,
   options: Parameters<typeof startTestServer>[0] = {},
 ) {
-  const all = await Promise.all(Array.from({ length: 4 * workspaces }, () => startWebsite()));
+  const start = () => startWebsite({ now: () => t.clock.now() });
+  const all = await Promise.all(Array.from({ length: 4 * workspaces }, start));
   const origins = [...all.map(({ url }) => url), ...(options.origins ?? [])];
   const t = await startTestServer({ ...options, origins });
   const { close } = t;

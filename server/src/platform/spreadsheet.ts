@@ -126,7 +126,9 @@ export async function readTable<Key extends string>(
   const places = table.header.flatMap((key, index) => (key ? [{ key, index }] : []));
   return grid.flatMap((line, index): TableRow<Key>[] => {
     const cells: TableRow<Key>['cells'] = {};
-    for (const place of places) cells[place.key] = clean(line[place.index]);
+    // With one column there is nothing to separate, so a comma is part of the text.
+    const parts = best?.header.length === 1 ? [line.filter(Boolean).join(', ')] : line;
+    for (const place of places) cells[place.key] = clean(parts[place.index]);
     if (!best) {
       const bare = line.map(clean).filter(Boolean).join(', ');
       return bare ? [{ row: index + 1, cells, bare }] : [];

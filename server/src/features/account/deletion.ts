@@ -11,9 +11,10 @@ import { removeConnections } from '../connections/service';
 import { removeCmsConnections } from '../fixes/revocation';
 import { cmsConnections } from '../fixes/schema';
 import { closeOrders } from '../orders/closing';
+import { orders } from '../orders/schema';
 import { lockWorkspace, personalConnections } from '../team/members';
 import { members, users, workspaces } from '../workspaces/schema';
-import { ensureWorkspace } from '../workspaces/service';
+import { ensureWorkspace, removeMakersName } from '../workspaces/service';
 import { revokeAppleJob } from './events';
 import { ownedWorkspaceIds, soleOwnerships } from './service';
 
@@ -26,6 +27,10 @@ export const deleteAccount = (deps: Deps, { userId }: Actor, sharedWorkspaceIds:
       throw new AppError('handover_required');
     }
     const workspaceIds = owned.map(({ id }) => id);
+    const ordered = await tx
+      .select({ id: orders.id })
+      .from(orders)
+      .where(anyOf(orders.workspaceId, workspaceIds));
     for (const id of workspaceIds) await closeOrders(deps, tx, id);
     await removeCmsConnections(deps, tx, anyOf(cmsConnections.workspaceId, workspaceIds));
 
@@ -50,8 +55,9 @@ export const deleteAccount = (deps: Deps, { userId }: Actor, sharedWorkspaceIds:
       .from(members)
       .where(and(anyOf(members.workspaceId, workspaceIds), ne(members.userId, userId)));
     await tx.delete(workspaces).where(anyOf(workspaces.id, workspaceIds));
+    await removeMakersName(tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
     await tx.delete(rateLimits).where(like(rateLimits.key, `%${userId}`));
-    await deps.queue.forget(tx, [userId, ...workspaceIds]);
+    await deps.queue.forget(tx, [userId, ...workspaceIds, ...ordered.map(({ id }) => id)]);
     for (const other of others) await ensureWorkspace(tx, other.userId, deps.clock.now());
   });

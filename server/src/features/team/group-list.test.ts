@@ -25,6 +25,7 @@ it.each([
   ['007;NW-12', both],
   ['cafe luna, old town\r\n\r\nSalt and Stone\r\n', both],
   ['Our stores\n\nBusiness name;STORE CODE\nwhatever;7\nSalt & Stone;', both],
+  ['Business name\nCafé Luna, Old Town\nSalt & Stone', both],
   ['Store code,Name\nT1,Twin South', ['Twin South']],
 ])('matches %j, pasted or uploaded', async (text, titles) => {
   for (const body of [{ text }, { file: Buffer.from(text).toString('base64') }]) {
@@ -40,4 +41,11 @@ it('uses no line that fits several locations or none, and shows why', async () =
       { text: 'Nowhere', fits: [] },
     ],
   });
+});
+
+it.each([
+  ['Store code,Name\n\n', 'The list has no store codes or names.'],
+  ['7,'.repeat(10_001), 'A list can name at most 10,000 locations.'],
+])('refuses an empty or endless list (%#)', async (text, message) => {
+  await expect(api('POST /groups/match', { body: { text } })).rejects.toThrow(message);
 });

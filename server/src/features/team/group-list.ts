@@ -57,8 +57,6 @@ export async function matchList(
     'text' in list ? list.text : Buffer.from(list.file, 'base64'),
     shape,
   );
-  if (rows.length > MAX_LOCATIONS)
-    throw new AppError('too_large', `A list can have at most ${MAX_LOCATIONS} lines.`);
 
   // A bare line may be one name with a comma in it, or several codes.
   const entries = rows.flatMap<(typeof rows)[number]['cells']>(({ cells, bare }) => {
@@ -67,11 +65,20 @@ export async function matchList(
       ? { code: bare }
       : bare.split(/[,;\t|]/).flatMap((part) => (part.trim() ? { code: part.trim() } : []));
   });
+  if (entries.length === 0)
+    throw new AppError('invalid_input', 'The list has no store codes or names.');
+  if (entries.length > MAX_LOCATIONS) {
+    throw new AppError(
+      'too_large',
+      `A list can name at most ${MAX_LOCATIONS.toLocaleString('en')} locations.`,
+    );
+  }
+
   const lines = entries.map(({ code, name }) => {
     const fits = (code ? find(code) : find(name)) ?? [];
     // Store codes are unique only within one Google account.
-    const named =
-      fits.length > 1 ? fits.filter((location) => byName(name)?.includes(location)) : [];
+    const sameName = new Set(code && fits.length > 1 ? byName(name) : []);
+    const named = sameName.size > 0 ? fits.filter((location) => sameName.has(location)) : [];
     return { text: code || name || '', fits: named.length > 0 ? named : fits };
   });
 

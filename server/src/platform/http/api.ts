@@ -56,6 +56,14 @@ function describe({ key, endpoint }: Route): RouteConfig {
   };
 }
 
+/** A field's length limit can cut an emoji in half, and the database refuses that in JSON. */
+function mendText(input: unknown): unknown {
+  if (typeof input === 'string') return input.replace(/\p{Surrogate}/gu, '\uFFFD');
+  if (Array.isArray(input)) return input.map(mendText);
+  if (typeof input !== 'object' || input?.constructor !== Object) return input;
+  return Object.fromEntries(Object.entries(input).map(([key, value]) => [key, mendText(value)]));
+}
+
 function reply(http: Context, { response, file }: Endpoint, result: unknown) {
   http.header('Cache-Control', 'no-store');
   if (response) return http.json(result as object);
@@ -92,7 +100,7 @@ export function createApi(deps: Deps, routes: Route[], authenticate: Authenticat
 
     api.openapi({ ...describe(route), middleware }, async (http) => {
       const [params, query, body] = ['param', 'query', 'json'].map((part) =>
-        http.req.valid(part as never),
+        mendText(http.req.valid(part as never)),
       );
       const result = await handle({ deps, http, actor: http.get('actor'), params, query, body });
       return reply(http, endpoint, result) as never;
