@@ -42,6 +42,7 @@ test.each(
     ['Store code\n1\n"2\n3', 'Row 3 has a quotation mark'],
     [Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'old or password-protected'],
     [Buffer.from('504b03040000', 'hex'), 'damaged'],
+    [workbookWith(`<row a="${'b/'.repeat(700_000)}"><c/></row>`), 'damaged'],
     [Buffer.alloc(MAX_TABLE_BYTES + 1), 'larger than'],
     [workbookWith('<row r="90000"><c r="XFD90000"><v>1</v></c></row>'), 'too large'],
   ].map(([input, cause]) => ({ input, cause })),

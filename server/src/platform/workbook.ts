@@ -1,62 +1,51 @@
-import { dayOf } from '@local-seo/core/days';
-import { AppError } from '@local-seo/core/errors';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { once } from 'node:events';
 
+import { AppError } from '@local-seo/core/errors';
+import pLimit from 'p-limit';
+
+import { startWorker } from './assets';
 import type { Cell } from './csv';
 
 export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-const MAX_UNPACKED_BYTES = 80 * 1024 * 1024;
-const MAX_CELLS = 5_000_000;
+export type WorkbookAnswer = string[][][] | 'tooLarge' | 'damaged';
 
-const tooLarge = () =>
-  new AppError('too_large', 'The workbook is too large. Keep only the sheet that you need.');
+const DEADLINE_MS = 30_000;
+const MAX_HEAP_MB = 1024;
+const inTurn = pLimit(2);
 
-/**
- * The reader builds every cell up to the last, so a small file could fill the memory. This packs
- * the workbook again within known sizes, and without the cells that hold only formatting.
- */
-function withinLimits(bytes: Uint8Array, maxRows: number) {
-  let unpacked = 0;
-  const parts = unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      if (!/\.(xml|rels)$/.test(name)) return false;
-      if ((unpacked += originalSize) > MAX_UNPACKED_BYTES) throw tooLarge();
-      return true;
-    },
+/** A small file can keep the reader busy for ever, so it runs in a thread that can be ended. */
+async function readInThread(bytes: Uint8Array, maxRows: number): Promise<WorkbookAnswer> {
+  const worker = startWorker('workbook', import.meta.url, {
+    workerData: { bytes, maxRows },
+    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
   });
-  let cells = 0;
-  for (const [name, part] of Object.entries(parts)) {
-    const xml = strFromU8(part);
-    if (!xml.includes('sheetData')) continue;
-    const sheet = xml
-      .replace(/<(?:\w+:)?(?:c|dimension) [^<>]*\/>/g, '')
-      .replace(/<(?:\w+:)?row [^<>]*(?:\/>|><\/(?:\w+:)?row>)/g, '');
-    let [width, height] = [1, 0];
-    for (const [, letters = '', row] of sheet.matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)/g)) {
-      const column = letters.split('').reduce((sum, l) => sum * 26 + l.charCodeAt(0) - 64, 0);
-      [width, height] = [Math.max(width, column), Math.max(height, Number(row))];
-    }
-    if (height > maxRows || (cells += width * height) > MAX_CELLS) throw tooLarge();
-    parts[name] = strToU8(sheet);
+  try {
+    const [answer] = await once(worker, 'message', { signal: AbortSignal.timeout(DEADLINE_MS) });
+    return answer as WorkbookAnswer;
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    if (code === 'ABORT_ERR' || code === 'ERR_WORKER_OUT_OF_MEMORY') return 'tooLarge';
+    throw error;
+  } finally {
+    await worker.terminate();
   }
-  return Buffer.from(zipSync(parts, { level: 0 }));
 }
 
-const asText = (cell: unknown) =>
-  cell instanceof Date ? dayOf(cell) : String((cell as Cell | boolean) ?? '');
-
 /** Every sheet as rows of text. A date becomes `YYYY-MM-DD`. */
-export async function readWorkbook(bytes: Uint8Array, maxRows: number): Promise<string[][][]> {
-  const { default: read } = await import('read-excel-file/node');
-  try {
-    const sheets = await read(withinLimits(bytes, maxRows));
-    return sheets.map(({ data }) => data.map((row) => row.map(asText)));
-  } catch (error) {
-    if (error instanceof AppError) throw error;
+export async function readWorkbook(bytes: Uint8Array, maxRows: number) {
+  const answer = await inTurn(readInThread, bytes, maxRows);
+  if (answer === 'tooLarge') {
+    throw new AppError(
+      'too_large',
+      'The workbook is too large. Keep only the sheet that you need.',
+    );
+  }
+  if (answer === 'damaged') {
     const message = 'The file is damaged, or is not an .xlsx workbook. Save it as .xlsx or CSV.';
     throw new AppError('invalid_input', message);
   }
+  return answer;
 }
 
 /** A workbook with a frozen header row. Text is stored as text, so it never runs as a formula. */

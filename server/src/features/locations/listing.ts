@@ -107,5 +107,5 @@ export async function enqueueDueListings({ db, queue, clock }: Deps) {
         or(isNull(profileListings.dueAt), lte(profileListings.dueAt, clock.now())),
       ),
     );
-  for (const target of due) await queue.enqueue(db.system, listProfilesJob, target);
+  await queue.enqueueEach(db.system, listProfilesJob, due);
 }
