@@ -31,41 +31,14 @@ async function attempt(what: string, work: () => Promise<unknown>): Promise<Outc
 }
 
 const markup = [
-  ...[
-    '<',
-    '>',
-    '"',
-    '</',
-    '<!--',
-    '<![CDATA[',
-    '&#x110000;',
-    '&#0;',
-    '&amp',
-    '\0',
-    '\r',
-    ' ',
-    '1 ',
-  ],
-  ...[
-    '<div>',
-    '</p>',
-    '<a href="/a">',
-    '<a href="%">',
-    '<svg>',
-    '<table><td>',
-    '<template>',
-    '<h1>',
-  ],
-  ...['<title>', '<script>', '<img src=a>', '<base href="//">', '<meta charset="utf-16">', ' a=b'],
-  ...['<link rel=canonical href=/%ff>', '<meta http-equiv=refresh content="0;">', '(503) 555-'],
-  ...['<script type="application/ld+json">[', '{"@graph":', '[', '{"@type":["Dentist",0]}'],
-  ...[
-    '<url><loc>',
-    '<sitemap><loc>/sitemap.xml</loc></sitemap>',
-    '<!DOCTYPE a [<!ENTITY b "&b;">]>',
-  ],
-  ...['\nDisallow: /', '*', '*a', '$', '\nCrawl-delay: -1'],
-];
+  ['<', '>', '"', '</', '<!--', '<![CDATA[', '&#x110000;', '&#0;', '&amp', '\0', '\r', ' ', '1 '],
+  ['<div>', '</p>', '<a href="/a">', '<a href="%">', '<svg>', '<table><td>', '<template>', '<h1>'],
+  ['<title>', '<script>', '<img src=a>', '<base href="//">', '<meta charset="utf-16">', ' a=b'],
+  ['<link rel=canonical href=/%ff>', '<meta http-equiv=refresh content="0;">', '(503) 555-'],
+  ['<script type="application/ld+json">[', '{"@graph":', '[', '{"@type":["Dentist",0]}'],
+  ['<url><loc>', '<sitemap><loc>/sitemap.xml</loc></sitemap>', '<!DOCTYPE a [<!ENTITY b "&b;">]>'],
+  ['\nDisallow: /', '*', '*a', '$', '\nCrawl-delay: -1'],
+].flat();
 
 const ORIGIN = /(?:https?:[/\\]*|[/\\]{2,})[^/\s"'<>]*/gi;
 
@@ -104,26 +77,10 @@ const table = [
   ['L1001-2', 'Submitted', '', 'Two\nlines'],
 ];
 const cells = [
-  ...[
-    '"',
-    ',',
-    ';',
-    '\t',
-    '\n',
-    '\r',
-    '\0',
-    '\ufeff',
-    ' ',
-    'Line,',
-    '<',
-    '9',
-    '<row>',
-    '<c>',
-    '<a>',
-  ],
-  ...['<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>', '<c r="A1" t="s"><v>99</v></c>'],
-  ...['<c t="d"><v>x</v></c>', '<c r="B2"><v>1e999</v></c>', '<c ', ' r="', '<row ', '<si><t>'],
-];
+  ['"', ',', ';', '\t', '\n', '\r', '\0', '\ufeff', ' ', 'Line,', '<', '9', '<row>', '<c>', '<a>'],
+  ['<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>', '<c r="A1" t="s"><v>99</v></c>'],
+  ['<c t="d"><v>x</v></c>', '<c r="B2"><v>1e999</v></c>', '<c ', ' r="', '<row ', '<si><t>'],
+].flat();
 
 /** Reads CSV files, workbooks with a part mutated, and workbooks with their bytes mutated. */
 export async function* badSheets({ seed, count, repeats }: Size) {

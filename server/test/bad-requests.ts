@@ -1,6 +1,6 @@
 import { createApp } from '../src/app';
 import { badTexts, isAddressField, seeded, spoil } from './bad-values';
-import { signInStaff, type Furnished } from './furnish';
+import { signInStaff, type Furnished, type Sending } from './furnish';
 import type { TestServer } from './server';
 import { leastCaller, validRequests } from './valid-requests';
 
@@ -15,11 +15,7 @@ export interface Outcome {
 export const DEADLINE_MS = 30_000;
 const MEGABYTE = 1024 * 1024;
 
-async function attempt(
-  t: TestServer,
-  what: string,
-  send: (init: RequestInit) => Promise<Response>,
-) {
+async function attempt(t: TestServer, what: string, send: (init: Sending) => Promise<Response>) {
   await t.query('delete from rate_limits');
   const started = performance.now();
   const outcome = (isRefused: boolean, fault?: string): Outcome => ({

@@ -34,10 +34,12 @@ export async function startServerFor(
   });
 }
 
+export type Sending = Omit<RequestInit, 'headers'> & { headers?: Record<string, string> };
+
 /** Posts and reads the back office's pages as its administrator. */
 export async function signInStaff(t: TestServer) {
   const cookies = new Map<string, string>();
-  async function send(path: string, init: RequestInit = {}) {
+  async function send(path: string, init: Sending = {}) {
     const cookie = [...cookies.values()].join('; ');
     const response = await fetch(new URL(path, t.url), {
       ...init,
