@@ -79,12 +79,14 @@ async function expectKeptOut(api, key, { theirs, own, branch, traces }) {
 }
 
 test('there is a valid request for every operation, and for no other', () => {
-  expect(Object.keys(validRequests).sort()).toEqual(operations.map(({ key }) => key).sort());
+  expect(Object.keys(validRequests).sort()).toEqual(
+    operations.map(({ key }) => String(key)).sort(),
+  );
 });
 
 test('only these operations are public, and a viewer’s only writes ask for a sync', () => {
   const open = (access) =>
-    operations.filter((one) => one['x-access'] === access).map(({ key }) => key);
+    operations.filter((one) => one['x-access'] === access).map(({ key }) => String(key));
   expect(open('public').sort()).toEqual([
     'GET /cms/wordpress-plugin',
     'GET /server',

@@ -15,7 +15,7 @@ export async function allRows(query: Query, schemas = ['public']): Promise<strin
   const selects = tables.map(
     ({ name }) => `select '${name} ' || to_jsonb(t)::text as row from ${name} t`,
   );
-  return (await query(selects.join(' union all '))).map(({ row }) => row).sort();
+  return (await query(selects.join(' union all '))).map(({ row }) => String(row)).sort();
 }
 
 export const tableOf = (row: string) => row.slice(0, row.indexOf(' '));
