@@ -53,7 +53,7 @@ export const listMembers = ({ db }: Deps, actor: Actor): Promise<Member[]> =>
   });
 
 /** Those of the ids that are groups of this workspace. */
-export async function existingGroups(tx: Tx, workspaceId: string, groupIds: string[]) {
+async function existingGroups(tx: Tx, workspaceId: string, groupIds: string[]) {
   const isOne = and(eq(groups.workspaceId, workspaceId), anyOf(groups.id, groupIds));
   return (await tx.select({ id: groups.id }).from(groups).where(isOne)).map(({ id }) => id);
 }

@@ -15,7 +15,7 @@ import type { Download, Route } from '../feature';
 import { invalidInput } from './errors';
 import { rateLimit } from './rate-limit';
 
-export const API_PREFIX = '/api/v1';
+const API_PREFIX = '/api/v1';
 const MAX_BODY_BYTES = 1024 * 1024;
 const CALLS_PER_MINUTE = { read: 3000, write: 600 };
 

@@ -8,7 +8,7 @@ import type { Deps } from '../../deps';
 import { rateLimits } from '../schema';
 
 /** Each trusted proxy appends one address; whatever stands before theirs is the caller's claim. */
-export function clientAddress(http: Context, trustedProxies: number) {
+function clientAddress(http: Context, trustedProxies: number) {
   const forwarded = http.req.header('x-forwarded-for')?.split(',') ?? [];
   const address = trustedProxies > 0 ? forwarded.at(-trustedProxies) : undefined;
   return (address?.trim() ?? getConnInfo(http).remote.address ?? '').slice(0, 45);
