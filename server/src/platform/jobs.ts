@@ -34,3 +34,14 @@ export const defineJob = <Data extends object>(
 ): Job<Data> => ({ name, ...options });
 
 export const defineEvent = <Data extends object>(event: string): Event<Data> => ({ event });
+
+/** How the queue treats a job, in pg-boss's terms. */
+export const policyOf = ({ retries = 8, timeoutSeconds = 900 }: Job) => ({
+  retryLimit: retries,
+  retryDelay: 5,
+  retryBackoff: true,
+  retryDelayMax: 3600,
+  expireInSeconds: timeoutSeconds,
+  heartbeatSeconds: 30,
+  deleteAfterSeconds: 3 * 86_400,
+});

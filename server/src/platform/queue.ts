@@ -4,8 +4,9 @@ import { fromDrizzle, PgBoss, type ConstructorOptions } from 'pg-boss';
 
 import type { Config } from './config';
 import type { Database, Tx } from './database/database';
-import type { Event, Job, JobRun } from './jobs';
-import { describeError, type Log } from './log';
+import { policyOf, type Event, type Job } from './jobs';
+import type { Log } from './log';
+import { createWorkers } from './workers';
 
 /** A job with what starts it besides `enqueue`. */
 export interface QueueEntry {
@@ -21,16 +22,6 @@ interface EnqueueOptions {
 
 /** A job that outlasts its retries by this many crashes is taken to be their cause. */
 const MOST_CRASHES = 3;
-
-const policyOf = ({ retries = 8, timeoutSeconds = 900 }: Job) => ({
-  retryLimit: retries,
-  retryDelay: 5,
-  retryBackoff: true,
-  retryDelayMax: 3600,
-  expireInSeconds: timeoutSeconds,
-  heartbeatSeconds: 30,
-  deleteAfterSeconds: 3 * 86_400,
-});
 
 function connection(config: Config, { isEmbedded, pool }: Database): ConstructorOptions {
   if (!isEmbedded) return { connectionString: config.DATABASE_URL, max: 4 };
@@ -91,42 +82,14 @@ export async function openQueue(config: Config, db: Database, log: Log, entries:
     options?: EnqueueOptions,
   ) => enqueueEach(tx, job, [data], options);
 
-  const running = new Set<AbortController>();
-  let isClosing = false;
-
-  async function work(job: Job, run: (data: object, run: JobRun) => Promise<unknown>) {
-    const options = { notifyPollingIntervalSeconds: 5, ...(job.key && { groupConcurrency: 1 }) };
-    for (let lane = 0; lane < (job.concurrency ?? 1); lane++) {
-      const workerId: string = await boss.work<object>(job.name, options, async ([task]) => {
-        const { id, data, signal, retryCount } = task!;
-        const closing = new AbortController();
-        running.add(closing);
-        if (isClosing) closing.abort();
-        try {
-          await run(data, {
-            signal: AbortSignal.any([signal, closing.signal]),
-            isRetry: retryCount > 0,
-            isLastAttempt: retryCount >= policyOf(job).retryLimit,
-          });
-        } catch (err) {
-          log[isClosing ? 'info' : 'error']({ err, job: job.name, id }, 'job failed');
-          // pg-boss stores what is thrown.
-          throw describeError(err);
-        } finally {
-          running.delete(closing);
-          // Otherwise the worker would wait for its next poll before taking another.
-          boss.notifyWorker(workerId);
-        }
-      });
-    }
-  }
+  const workers = createWorkers(boss, db, log);
 
   return {
     /** For listing and retrying failed jobs. */
     boss,
     enqueue,
     enqueueEach,
-    work,
+    work: workers.work,
     async publish<Data extends object>(tx: Tx, { event }: Event<Data>, data: Data) {
       for (const entry of entries) if (entry.event === event) await enqueue(tx, entry.job, data);
     },
@@ -156,11 +119,8 @@ export async function openQueue(config: Config, db: Database, log: Log, entries:
     },
     /** Asks running jobs to end early, and waits a while for those that cannot. */
     close() {
-      isClosing = true;
-      for (const closing of running) closing.abort();
+      workers.interrupt();
       return boss.stop({ timeout: 20_000 });
     },
   };
 }
-
-export type Queue = Awaited<ReturnType<typeof openQueue>>;

@@ -12,8 +12,11 @@ export const TENANT_ROLE = 'local_seo_tenant';
 
 const idList = (ids: string[] | undefined) => (ids ? `{${ids.join(',')}}` : '');
 
+// The planner takes every workspace to be of average size. For a large one among small ones it would
+// keep one side of a join in memory and read all of it again for each row, in quadratic time.
 export const enterScope = ({ workspaceId, limits }: Scope) => sql`select
   set_config('role', ${TENANT_ROLE}, true),
+  set_config('enable_material', 'off', true),
   set_config('app.workspace', ${workspaceId}, true),
   set_config('app.groups', ${idList(limits?.groupIds)}, true),
   set_config('app.locations', ${idList(limits?.locationIds)}, true)`;
