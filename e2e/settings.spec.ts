@@ -123,3 +123,17 @@ test('an unknown address says so, and leads back', async ({ page, t }) => {
   await expect(page).toHaveURL('/score');
   await expectAccessible(page);
 });
+
+test('a mistyped link says so, and a reload asks before it loses typing', async ({ page, t }) => {
+  await openOnboarded(page, t, 'owner@demo.example', '/seo/not-an-id');
+  await expect(page.getByText('This link is cut short or mistyped.')).toBeVisible();
+
+  await page.goto('/settings/replies');
+  await page.getByLabel('Sign-off').click();
+  await page.getByLabel('Sign-off').fill('The team');
+  await expect(page.getByRole('button', { name: 'Save reply settings' })).toBeVisible();
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
+  await expect(page.getByLabel('Sign-off')).toHaveValue('The team');
+});

@@ -26,7 +26,7 @@ function Strip({
       style={{ backgroundColor, paddingHorizontal: 16, paddingVertical: 6 }}
     >
       <Icon icon={icon} tone={tone} size={14} />
-      <Text variant="caption" tone={tone} bold={tone === 'warning'}>
+      <Text variant="caption" tone={tone} bold={tone === 'warning'} maxFontSizeMultiplier={1.4}>
         {text}
       </Text>
     </Row>

@@ -16,7 +16,7 @@ export function Badge({ label, tone = 'muted', icon }: Props) {
   const backgroundColor = tint(useColors()[tone]);
   return (
     // The outer row keeps the pill to its own width inside a column.
-    <View style={{ flexDirection: 'row' }}>
+    <View style={{ flexDirection: 'row', maxWidth: '100%' }}>
       <Row
         gap={4}
         style={{

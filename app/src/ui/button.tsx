@@ -99,11 +99,24 @@ export function IconButton({ label, icon, tone, count, style, ...rest }: IconBut
       {!!count && (
         <View
           style={[
-            { position: 'absolute', top: 4, right: 2, minWidth: 18, paddingHorizontal: 4 },
+            {
+              position: 'absolute',
+              top: 2,
+              right: count > 99 ? -8 : 2,
+              minWidth: 18,
+              paddingHorizontal: 4,
+            },
             { paddingVertical: 1, borderRadius: radius.pill, backgroundColor: colors.accent },
           ]}
         >
-          <Text variant="caption" bold tone="onAccent" align="center" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="caption"
+            bold
+            tone="onAccent"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {count > 99 ? '99+' : count}
           </Text>
         </View>

@@ -26,7 +26,7 @@ export function Card({ title, subtitle, action, flush, onPress, style, children,
     style,
   ];
   const header = title && (
-    <Row wrap justify="space-between" style={flush && { padding: 16 }}>
+    <Row wrap gap={12} justify="space-between" style={flush && { padding: 16 }}>
       <Heading level={2} title={title} subtitle={subtitle} />
       {action && <View style={{ marginVertical: -4, maxWidth: '100%' }}>{action}</View>}
     </Row>

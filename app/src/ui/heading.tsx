@@ -1,5 +1,6 @@
 import { Stack } from './stack';
 import { Text } from './text';
+import { useLayout } from './theme';
 
 interface Props {
   /** 1 for a screen, 2 for a card. */
@@ -9,24 +10,21 @@ interface Props {
 }
 
 /** For a wrapping row, whose actions drop below it when room is short: sooner for a long title. */
-export const Heading = ({ level, title, subtitle }: Props) => (
-  <Stack
-    gap={4}
-    style={{
-      flexGrow: 1,
-      flexShrink: 1,
-      flexBasis: level === 1 && (title?.length ?? 0) > 12 ? 220 : 140,
-    }}
-  >
-    {!!title && (
-      <Text variant={level === 1 ? 'title' : 'section'} heading={level}>
-        {title}
-      </Text>
-    )}
-    {!!subtitle && (
-      <Text variant="label" tone="muted">
-        {subtitle}
-      </Text>
-    )}
-  </Stack>
-);
+export function Heading({ level, title, subtitle }: Props) {
+  const least = level === 1 && (title?.length ?? 0) > 12 ? 220 : 140;
+  const { fontScale } = useLayout();
+  return (
+    <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: least * fontScale }}>
+      {!!title && (
+        <Text variant={level === 1 ? 'title' : 'section'} heading={level}>
+          {title}
+        </Text>
+      )}
+      {!!subtitle && (
+        <Text variant="label" tone="muted">
+          {subtitle}
+        </Text>
+      )}
+    </Stack>
+  );
+}

@@ -37,14 +37,19 @@ const PLAIN_ITEMS = 6;
 /** Searchable and virtualised. "Select all" takes what the search shows. */
 export function MultiSelect({ noun, items, value, onChange, fill, error }: MultiSelectProps) {
   const [search, setSearch] = useState('');
-  const shown = useMemo(
-    () => searchItems(items, search, (item) => [item.title, item.subtitle ?? null]),
-    [items, search],
-  );
+  const long = items.length > PLAIN_ITEMS;
+  // In a long list, what was chosen before comes first. Rows do not move as they are ticked.
+  const [first] = useState(() => new Set(long ? value : []));
+  const shown = useMemo(() => {
+    const found = searchItems(items, search, (item) => [item.title, item.subtitle ?? null]);
+    return [
+      ...found.filter(({ id }) => first.has(id)),
+      ...found.filter(({ id }) => !first.has(id)),
+    ];
+  }, [items, search, first]);
   const chosen = new Set(value);
   const open = shown.filter((item) => !item.disabled).map((item) => item.id);
   const chosenCount = open.filter((id) => chosen.has(id)).length;
-  const long = items.length > PLAIN_ITEMS;
 
   function set(ids: string[], on: boolean) {
     const changed = new Set(ids);

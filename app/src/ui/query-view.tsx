@@ -1,3 +1,4 @@
+import { AppError } from '@local-seo/core/errors';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -24,6 +25,10 @@ interface Props<T> {
   children: (data: T) => ReactNode;
 }
 
+/** The ids in a screen's link go to the server as they are. */
+const isBadLink = (error: unknown) =>
+  error instanceof AppError && Object.keys(error.fields ?? {}).some((name) => name.endsWith('Id'));
+
 /** A query's loading, offline and error states. Data that is there stays during a refresh. */
 export function QueryView<T>({ query, skeleton = <SkeletonRows />, children }: Props<T>) {
   const online = useOnline();
@@ -32,8 +37,9 @@ export function QueryView<T>({ query, skeleton = <SkeletonRows />, children }: P
   const data = query.isPlaceholderData && !online ? undefined : query.data;
   const retry = { label: 'Try again', onPress: () => query.refetch(), busy: query.isFetching };
 
-  if (hasCode(error, 'not_found') || hasCode(error, 'forbidden')) {
-    return <EmptyState icon={SearchX} title="Not available" message={messageOf(error)} />;
+  if (hasCode(error, 'not_found') || hasCode(error, 'forbidden') || isBadLink(error)) {
+    const message = isBadLink(error) ? 'This link is cut short or mistyped.' : messageOf(error);
+    return <EmptyState icon={SearchX} title="Not available" message={message} />;
   }
   if (data !== undefined) {
     return (

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps } from 'react-native';
 
 import { useColors } from './theme';
 import { typeScale, type Tone } from './tokens';
@@ -14,10 +14,13 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone = 'text', bold, align, heading, ...rest }: Props) {
   const color = useColors()[tone];
+  const { numberOfLines: lines } = rest;
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
+      // Larger text gets more lines, so that as much of it can be read.
+      numberOfLines={lines && lines > 1 ? Math.ceil(lines * PixelRatio.getFontScale()) : lines}
       style={[
         typeScale[variant],
         { color, textAlign: align, fontVariant: ['tabular-nums'], flexShrink: 1 },

@@ -2,6 +2,7 @@ import type { Performance } from '@local-seo/core/api/performance';
 import type { DayRange } from '@local-seo/core/days';
 import { metricLabels, type Metric } from '@local-seo/core/metrics';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useWindowDimensions } from 'react-native';
 
 import { formatDay, formatNumber } from '../../platform/format';
 import { useCompare } from '../../platform/selection';
@@ -10,7 +11,7 @@ import { Delta } from '../../ui/delta';
 import { Icon } from '../../ui/icon';
 import { Divider, Row, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { useLayout } from '../../ui/theme';
+import { typeScale } from '../../ui/tokens';
 
 interface Props {
   metric: Metric;
@@ -29,14 +30,24 @@ const Line = ({ label, value }: { label: string; value: number | null }) => (
   </Row>
 );
 
+/** The largest type in which the longest figure fits half of the screen on one line. */
+function useFigureSize(longest: number | null) {
+  const { width, fontScale } = useWindowDimensions();
+  const room = (width / 2 - 56) / Math.min(fontScale, 1.3);
+  const ems = 0.54 * formatNumber(longest).length;
+  return (
+    (['metric', 'title'] as const).find((size) => ems * typeScale[size].fontSize <= room) ??
+    'section'
+  );
+}
+
 export function MetricCard({
   metric,
   performance: { figures, compared, locations },
   onPress,
 }: Props) {
   const compare = useCompare();
-  // Seven digits fill half of a small phone.
-  const tight = useLayout().phone && (figures.views.total ?? 0) >= 1e6;
+  const variant = useFigureSize(figures.views.total);
   const { total, current, previous, delta } = figures[metric];
   const nameOf = ({ from, to }: DayRange) =>
     `${formatDay(from, 'short')} – ${formatDay(to, compare === 'year' ? 'medium' : 'short')}`;
@@ -48,7 +59,7 @@ export function MetricCard({
         </Text>
         {onPress && <Icon icon={ChevronRight} size={16} />}
       </Row>
-      <Text variant={tight ? 'title' : 'metric'}>{formatNumber(total)}</Text>
+      <Text variant={variant}>{formatNumber(total)}</Text>
       <Delta delta={delta} />
       {compare && compared && (
         <Stack gap={4} style={{ marginTop: 8 }}>

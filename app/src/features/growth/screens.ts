@@ -1,6 +1,8 @@
 import { screen } from '../../navigation/feature';
 import type { SelectionParams } from '../../platform/selection-params';
 
+const buying = { tab: 'Growth', needs: 'locations' } as const;
+
 export const growthScreens = {
   Growth: screen<SelectionParams & { product?: string }>({
     path: 'growth',
@@ -17,7 +19,7 @@ export const growthScreens = {
     title: 'Content',
     tab: 'Growth',
   }),
-  BuyCitations: screen({ path: 'growth/buy/citations', title: 'Buy citations', tab: 'Growth' }),
-  BuyLinks: screen({ path: 'growth/buy/authority', title: 'Buy links', tab: 'Growth' }),
-  BuyContent: screen({ path: 'growth/buy/content', title: 'Buy content', tab: 'Growth' }),
+  BuyCitations: screen({ path: 'growth/buy/citations', title: 'Buy citations', ...buying }),
+  BuyLinks: screen({ path: 'growth/buy/authority', title: 'Buy links', ...buying }),
+  BuyContent: screen({ path: 'growth/buy/content', title: 'Buy content', ...buying }),
 };

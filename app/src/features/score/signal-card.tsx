@@ -40,7 +40,9 @@ export function SignalCard({ signal, current }: { signal: Signal; current: Curre
                 <Text variant="label">{inputLabels[input]}</Text>
                 <Text variant="caption" tone="muted">
                   {summariseInput(input, current.inputs[input])}
-                  {judged > 0 && judged < current.scored && ` · ${plural(judged, 'location')}`}
+                  {judged > 0 &&
+                    judged < current.scored &&
+                    `, at the ${plural(judged, 'location')} with enough to judge`}
                 </Text>
               </Stack>
               {score === null ? (

@@ -31,7 +31,7 @@ interface Entry {
 
 /** Every row of Settings, in order. */
 export function useSections(): Record<string, Entry[]> {
-  const { limited } = useMe().workspace;
+  const { limited, hasLocations } = useMe().workspace;
   const isOwner = useCan('owner');
   const managesAll = useCan('manager', { wholeWorkspace: true });
   const locations = useLocations().data?.length;
@@ -60,7 +60,12 @@ export function useSections(): Record<string, Entry[]> {
         hidden: !managesAll,
       },
       { screen: 'SavedReplies', icon: Bookmark, about: 'Answers to use again' },
-      { screen: 'Reports', icon: FileText, about: 'PDFs, client links, emails and branding' },
+      {
+        screen: 'Reports',
+        icon: FileText,
+        about: 'PDFs, client links, emails and branding',
+        hidden: !hasLocations,
+      },
     ],
     Access: [
       {

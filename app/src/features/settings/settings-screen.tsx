@@ -24,7 +24,7 @@ export function SettingsScreen() {
         <ListRow
           icon={UserRound}
           title="Your account"
-          subtitle={[...new Set([user.name, user.email])].filter(Boolean).join(' · ')}
+          subtitle={user.email ?? user.name}
           onPress={() => go('Account')}
         />
       </Card>
