@@ -11,9 +11,9 @@ export function Skeleton({ height = 20, width }: { height?: number; width?: Dime
   );
 }
 
-export function SkeletonRows({ rows = 3, height = 56 }: { rows?: number; height?: number }) {
+export function SkeletonRows({ rows = 3, height = 56, label = 'Loading' }) {
   return (
-    <Stack accessible role="progressbar" aria-label="Loading">
+    <Stack accessible role="progressbar" aria-label={label}>
       {Array.from({ length: rows }, (_, index) => (
         <Skeleton key={index} height={height} />
       ))}

@@ -39,6 +39,6 @@ test('a mismatch shows both values, and opens the listing in the phone’s brows
   });
   expect(await screen.findByText('(503) 555-0124')).toBeOnTheScreen();
   expect(screen.getByText('Your phone')).toBeOnTheScreen();
-  await fireEvent.press(screen.getByRole('link', { name: 'Listing' }));
+  fireEvent.press(screen.getByRole('link', { name: 'Listing' }));
   expect(openURL).toHaveBeenCalledWith(listing.url);
 });

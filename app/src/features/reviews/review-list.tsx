@@ -60,7 +60,7 @@ export function ReviewList({ query, openId, onOpen, onRefresh, header, empty }: 
     return query.isFetchNextPageError ? (
       <Button label="Load older reviews" onPress={loadMore} />
     ) : (
-      <SkeletonRows rows={1} height={96} />
+      <SkeletonRows rows={1} height={96} label="Loading older reviews" />
     );
   }
 
