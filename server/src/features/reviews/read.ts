@@ -38,7 +38,7 @@ export async function readReviews(tx: Tx, ids: string[]): Promise<Review[]> {
     .select({
       review: reviewColumns,
       connectionId: locations.connectionId,
-      name: locations.title,
+      name: sql<string>`${locations.title}`,
       phone: sql<string | null>`${locations.profile} ->> 'phone'`,
       website: sql<string | null>`${locations.profile} ->> 'website'`,
       categories: sql<Category[] | null>`${locations.profile} -> 'categories'`,
@@ -47,7 +47,8 @@ export async function readReviews(tx: Tx, ids: string[]): Promise<Review[]> {
       assignee: replyAssignments.userId,
     })
     .from(reviews)
-    .innerJoin(locations, eq(locations.id, reviews.locationId))
+    // With an inner join, the planner may start from each of thousands of locations.
+    .leftJoin(locations, eq(locations.id, reviews.locationId))
     .leftJoin(replyDrafts, eq(replyDrafts.reviewId, reviews.id))
     .leftJoin(replyAssignments, eq(replyAssignments.reviewId, reviews.id))
     .where(anyOf(reviews.id, ids))

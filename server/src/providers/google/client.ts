@@ -57,7 +57,8 @@ export function createClient(options: ClientOptions, pacer: Pacer, access: Googl
         method,
         headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
         ...(input.body !== undefined && { body: JSON.stringify(input.body) }),
-        redirect: 'error',
+        // With `error`, Node can lose the deadline while it reads the body.
+        redirect: 'manual',
         signal: AbortSignal.timeout(options.timeoutMs),
       });
     } catch {
