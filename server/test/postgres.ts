@@ -32,10 +32,6 @@ export async function startPostgres({ durable = false } = {}) {
   const tool = (name: string, ...args: string[]) =>
     run(join(bin!, name), ['-D', 'data', ...args], { cwd: dir, ...nobody });
 
-  const port = await freePort();
-  const settings = `-p ${port} -k ${dir} -h 127.0.0.1 -N 300 -B 512MB ${durable ? '' : '-F'}`;
-  const start = () => tool('pg_ctl', '-w', '-l', 'log', '-o', settings, 'start');
-  const stop = () => tool('pg_ctl', '-w', '-m', 'immediate', 'stop');
   await tool(
     'initdb',
     '-U',
@@ -47,6 +43,11 @@ export async function startPostgres({ durable = false } = {}) {
     '--locale=C.UTF-8',
     '--no-sync',
   );
+  // Chosen last, so that nothing else has time to take it.
+  const port = await freePort();
+  const settings = `-p ${port} -k ${dir} -h 127.0.0.1 -N 300 -B 512MB ${durable ? '' : '-F'}`;
+  const start = () => tool('pg_ctl', '-w', '-l', 'log', '-o', settings, 'start');
+  const stop = () => tool('pg_ctl', '-w', '-m', 'immediate', 'stop');
   await start();
 
   return {
