@@ -19,6 +19,10 @@ export async function fetchLivePage({ dispatcher }: Deps, url: string) {
   if (page.status !== 200) {
     throw new CmsError(`The public page answered ${page.status}.`, { retryAfterMs: 0 });
   }
+  // Anything else would read as a page without its title, and so as changed or undone.
+  if (!/html/i.test(String(page.headers['content-type'] ?? 'html'))) {
+    throw new CmsError('The public page did not answer with HTML.', { retryAfterMs: 0 });
+  }
   return page.facts;
 }
 
