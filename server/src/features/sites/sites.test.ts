@@ -132,6 +132,7 @@ it('shows a site to its own locations, and to members limited to them', async ()
     [1, site.totalIssues],
     [0, 0],
   ]);
+  await api('PATCH /sites/{siteId}', { params, body: { locationIds: [linked, other] } });
 });
 
 it('retires a mismatch when its location is unlinked, and does not count it as fixed', async () => {
