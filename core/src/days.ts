@@ -9,8 +9,11 @@ export interface DayRange {
 
 export const DAY_MS = 86_400_000;
 
-// Date-only ISO strings parse as UTC, where every day is equally long.
-const startOf = (day: Day) => Date.parse(day);
+const digits = (day: Day, at: number) => day.charCodeAt(at) * 10 + day.charCodeAt(at + 1) - 48 * 11;
+
+// In UTC every day is equally long. `Date.parse` gives the same, but took a tenth of a dashboard's time.
+const startOf = (day: Day) =>
+  Date.UTC(digits(day, 0) * 100 + digits(day, 2), digits(day, 5) - 1, digits(day, 8));
 
 /** The UTC day of an instant. */
 export const dayOf = (instant: Date): Day => instant.toISOString().slice(0, 10);

@@ -59,15 +59,28 @@ export function sumLocation(days: PeriodDays | null, { range, compared }: Period
   };
 }
 
+function addUp(locations: readonly LocationSums[], side: keyof LocationSums): Totals | null {
+  let sum: Totals | null = null;
+  for (const { [side]: totals } of locations) {
+    const soFar: Totals | null = sum;
+    if (totals) sum = soFar ? byMetric((metric) => soFar[metric] + totals[metric]) : totals;
+  }
+  return sum;
+}
+
 /** The figures of one location, or of several combined. */
 export function figuresOf(locations: readonly LocationSums[]): Record<Metric, Figure> {
+  const totals = addUp(locations, 'total');
+  const later = addUp(locations, 'current');
+  const earlier = addUp(locations, 'previous');
   return byMetric((metric) => {
-    const sum = (side: keyof LocationSums) =>
-      locations.reduce<number | null>((value, sums) => {
-        const totals = sums[side];
-        return totals ? (value ?? 0) + totals[metric] : value;
-      }, null);
-    const [current, previous] = [sum('current'), sum('previous')];
-    return { total: sum('total'), current, previous, delta: deltaOf(current, previous) };
+    const current = later && later[metric];
+    const previous = earlier && earlier[metric];
+    return {
+      total: totals && totals[metric],
+      current,
+      previous,
+      delta: deltaOf(current, previous),
+    };
   });
 }

@@ -14,14 +14,14 @@ const WIDTH = storedMetrics.length;
 const dayCount = (days: MetricDays) => days.counts.length / WIDTH;
 
 function totalsAt(counts: ArrayLike<number>, row: number): Totals {
-  const at = (column: number) => counts[row * WIDTH + column]!;
+  const cell = row * WIDTH;
   return {
-    views: at(0) + at(1),
-    searchViews: at(0),
-    mapViews: at(1),
-    calls: at(2),
-    websiteClicks: at(3),
-    directions: at(4),
+    views: counts[cell]! + counts[cell + 1]!,
+    searchViews: counts[cell]!,
+    mapViews: counts[cell + 1]!,
+    calls: counts[cell + 2]!,
+    websiteClicks: counts[cell + 3]!,
+    directions: counts[cell + 4]!,
   };
 }
 
@@ -45,11 +45,13 @@ export function coversRange(days: MetricDays, range: DayRange) {
 export function sumRange(days: MetricDays, range: DayRange): Totals | null {
   const { start, end } = overlap(days, range);
   if (start === end) return null;
-  const sums = storedMetrics.map((_, column) => {
+  const { counts } = days;
+  const sums: number[] = [];
+  for (let column = 0; column < WIDTH; column++) {
     let sum = 0;
-    for (let row = start; row < end; row++) sum += days.counts[row * WIDTH + column]!;
-    return sum;
-  });
+    for (let cell = start * WIDTH + column; cell < end * WIDTH; cell += WIDTH) sum += counts[cell]!;
+    sums.push(sum);
+  }
   return totalsAt(sums, 0);
 }
 

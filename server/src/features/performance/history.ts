@@ -49,6 +49,16 @@ function unpack(bytes: Buffer, bytesPerCount: number) {
   return new Counts(bytes.buffer as ArrayBuffer, bytes.byteOffset, bytes.length / bytesPerCount);
 }
 
+interface HistoryRow {
+  id: string;
+  title: string;
+  /** Null, like all that follow, until the first sync. */
+  first_day: string | null;
+  settled_day: string;
+  first_view_day: string | null;
+  bytes_per_count: number;
+}
+
 /**
  * The one way to read metrics: each location that matches `where`, with its days in each named
  * range. `history` is null until the location's first sync.
@@ -59,28 +69,24 @@ export async function loadHistories<Name extends string>(
   ranges: Record<Name, DayRange>,
 ) {
   const named = Object.entries<DayRange>(ranges);
-  const rows = await tx
-    .select({
-      id: locations.id,
-      title: locations.title,
-      firstDay: histories.firstDay,
-      settledDay: histories.settledDay,
-      firstViewDay: histories.firstViewDay,
-      bytesPerCount: histories.bytesPerCount,
-      slices: Object.fromEntries(named.map(([name, range]) => [name, slice(range)])),
-    })
-    .from(locations)
-    .leftJoin(histories, eq(histories.locationId, locations.id))
-    .where(where);
+  const slices = named.map(([name, range]) => sql`${slice(range)} as ${sql.identifier(name)}`);
+  // Plain SQL, since mapping the rows through the query builder costs as much as fetching them.
+  const { rows } = await tx.execute(sql`
+    select ${locations.id}, ${locations.title}, ${histories.firstDay}, ${histories.settledDay},
+      ${histories.firstViewDay}, ${histories.bytesPerCount}, ${sql.join(slices, sql`, `)}
+    from ${locations} left join ${histories} on ${histories.locationId} = ${locations.id}
+    where ${where}`);
 
-  return rows.map(({ id, title, firstDay, settledDay, firstViewDay, bytesPerCount, slices }) => {
-    if (!firstDay || !settledDay) return { id, title, history: null };
+  return (rows as (HistoryRow & Record<string, Buffer>)[]).map((row) => {
+    const { id, title, first_day: firstDay } = row;
+    if (!firstDay) return { id, title, history: null };
     const days = {} as Record<Name, MetricDays>;
     for (const [name, { from }] of named) {
-      const counts = unpack(slices[name]!, bytesPerCount!);
+      const counts = unpack(row[name]!, row.bytes_per_count);
       days[name as Name] = { from: from > firstDay ? from : firstDay, counts };
     }
-    return { id, title, history: { settledDay, firstViewDay, ...days } };
+    const history = { settledDay: row.settled_day, firstViewDay: row.first_view_day, ...days };
+    return { id, title, history };
   });
 }
 

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { gzipSync } from 'node:zlib';
 
 import { OpenAPIHono, type RouteConfig } from '@hono/zod-openapi';
 import { errorSchema } from '@local-seo/core/api/common';
@@ -64,9 +65,27 @@ function mendText(input: unknown): unknown {
   return Object.fromEntries(Object.entries(input).map(([key, value]) => [key, mendText(value)]));
 }
 
+const COMPRESS_FROM_BYTES = 1024;
+
+/** The general `compress()` streams at a level that costs more than most answers take to make. */
+function replyJson(http: Context, value: unknown) {
+  let bytes = Buffer.from(JSON.stringify(value));
+  if (
+    bytes.length >= COMPRESS_FROM_BYTES &&
+    /\bgzip\b/.test(http.req.header('accept-encoding') ?? '')
+  ) {
+    bytes = gzipSync(bytes, { level: 1 });
+    http.header('Content-Encoding', 'gzip');
+  }
+  return http.body(bytes, 200, {
+    'Content-Type': 'application/json',
+    'Content-Length': String(bytes.length),
+  });
+}
+
 function reply(http: Context, { response, file }: Endpoint, result: unknown) {
   http.header('Cache-Control', 'no-store');
-  if (response) return http.json(result as object);
+  if (response) return replyJson(http, result);
   if (!file) return http.body(null, 204);
   const { name, content } = result as Download;
   const headers = { 'Content-Type': file, 'Content-Disposition': contentDisposition(name) };
