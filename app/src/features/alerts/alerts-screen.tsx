@@ -7,6 +7,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Chip, type Option } from '../../ui/choices';
 import { EmptyState } from '../../ui/empty-state';
+import { MoreButton } from '../../ui/more-button';
 import { LastUpdated, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Select } from '../../ui/select';
@@ -93,14 +94,7 @@ export function AlertsScreen() {
           </Card>
         )}
       </QueryView>
-      {alerts.hasNextPage && (
-        <Button
-          write
-          label="Show older alerts"
-          busy={alerts.isFetchingNextPage}
-          onPress={() => alerts.fetchNextPage()}
-        />
-      )}
+      <MoreButton label="Show older alerts" query={alerts} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { Card } from '../../ui/card';
 import { Chip } from '../../ui/choices';
 import { EmptyState } from '../../ui/empty-state';
 import { ProgressBar } from '../../ui/progress';
+import { MoreButton } from '../../ui/more-button';
 import { LastUpdated, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Row } from '../../ui/stack';
@@ -113,14 +114,7 @@ export function FixesScreen() {
                   <Receipt siteId={siteId} fix={fix} title={describeTarget(fix)} />
                 </Card>
               ))}
-              {fixes.hasNextPage && (
-                <Button
-                  write
-                  label="Show more"
-                  busy={fixes.isFetchingNextPage}
-                  onPress={() => fixes.fetchNextPage()}
-                />
-              )}
+              <MoreButton label="Show more" query={fixes} />
               <Button variant="quiet" {...toSite} />
             </>
           )

@@ -5,10 +5,10 @@ import Receipt from 'lucide-react-native/icons/receipt';
 
 import { go } from '../../navigation/go';
 import { formatDate } from '../../platform/format';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { ListRow } from '../../ui/list-row';
+import { MoreButton } from '../../ui/more-button';
 import { LastUpdated, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
@@ -62,14 +62,7 @@ export function OrdersScreen() {
           )
         }
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          write
-          label="Show older orders"
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <MoreButton label="Show older orders" query={query} />
     </Screen>
   );
 }

@@ -3,11 +3,11 @@ import History from 'lucide-react-native/icons/history';
 
 import { useParams, useSetParams } from '../../navigation/go';
 import { formatDateTime } from '../../platform/format';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import type { Option } from '../../ui/choices';
 import { EmptyState } from '../../ui/empty-state';
 import { ListRow } from '../../ui/list-row';
+import { MoreButton } from '../../ui/more-button';
 import { LastUpdated, QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Select } from '../../ui/select';
@@ -61,14 +61,7 @@ export function ActivityScreen() {
           </Card>
         )}
       </QueryView>
-      {activity.hasNextPage && (
-        <Button
-          write
-          label="Show older activity"
-          busy={activity.isFetchingNextPage}
-          onPress={() => activity.fetchNextPage()}
-        />
-      )}
+      <MoreButton label="Show older activity" query={activity} />
     </Screen>
   );
 }
